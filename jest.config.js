@@ -1,0 +1,45 @@
+const esModulePackages = [
+  '@noble',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'htmlparser2',
+  'uuid',
+];
+
+const project = (displayName, options) => ({
+  displayName,
+  testEnvironment: 'node',
+  roots: ['<rootDir>/test'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          ['@babel/preset-react', { runtime: 'automatic' }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${esModulePackages.join('|')})/)`,
+  ],
+  ...options,
+});
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    project('rules', {
+      testMatch: ['**/*.test.ts?(x)'],
+      testPathIgnorePatterns: ['/test/server/', '/test/browser/'],
+    }),
+    project('server', { testMatch: ['**/test/server/**/*.test.ts'] }),
+    project('browser', { testMatch: ['**/test/browser/**/*.test.ts'] }),
+  ],
+};
