@@ -1,0 +1,37 @@
+import type { Book, Character, Id, Quote, Tag } from '../types/model';
+import { nameKey } from '../utils/fold';
+import { createGrouping } from './grouping';
+import type { Notebook } from './notebook';
+
+const NO_BOOK = '';
+
+const quotesByBook = createGrouping<Quote>(quote => [quote.bookId ?? NO_BOOK]);
+const quotesByTag = createGrouping<Quote>(quote => quote.tagIds);
+const quotesByCharacter = createGrouping<Quote>(quote => quote.characterIds);
+const charactersByBook = createGrouping<Character>(({ bookIds }) => bookIds);
+const tagsByName = createGrouping<Tag>(tag => [nameKey(tag.name)]);
+const booksBySeries = createGrouping<Book>(({ seriesName }) =>
+  seriesName ? [nameKey(seriesName)] : [],
+);
+
+/** With no id, the quotes that have no book. */
+export const quotesOfBook = (notebook: Notebook, bookId: Id | undefined) =>
+  quotesByBook.rows(notebook.quotes, bookId ?? NO_BOOK);
+
+export const quotesWithTag = (notebook: Notebook, tagId: Id) =>
+  quotesByTag.rows(notebook.quotes, tagId);
+
+export const countQuotesWithTag = (notebook: Notebook, tagId: Id) =>
+  quotesByTag.count(notebook.quotes, tagId);
+
+export const quotesOfCharacter = (notebook: Notebook, characterId: Id) =>
+  quotesByCharacter.rows(notebook.quotes, characterId);
+
+export const charactersOfBook = (notebook: Notebook, bookId: Id | undefined) =>
+  charactersByBook.rows(notebook.characters, bookId ?? NO_BOOK);
+
+export const booksOfSeries = (notebook: Notebook, seriesName = '') =>
+  booksBySeries.rows(notebook.books, nameKey(seriesName));
+
+export const tagNamed = (notebook: Notebook, name: string): Tag | undefined =>
+  tagsByName.rows(notebook.tags, nameKey(name))[0];

@@ -1,0 +1,40 @@
+import type { ComponentType } from 'react';
+import type {
+  Clipboard,
+  Clock,
+  Dictation,
+  Lifecycle,
+  Network,
+  Notifier,
+  Permissions,
+  ShareSheet,
+  TimePickerProps,
+  ViewCapture,
+} from './device';
+import type {
+  FilePicker,
+  FileSystem,
+  KeyValueStore,
+  PhotoPicker,
+} from './files';
+
+/** All that the app needs from the outside. An entry point builds one and hands it to `App`. */
+export interface Platform {
+  documents: FileSystem;
+  caches: FileSystem;
+  keyValues: KeyValueStore;
+  clock: Clock;
+  lifecycle: Lifecycle;
+  network: Network;
+  permissions: Permissions;
+  notifier: Notifier;
+  dictation: Dictation;
+  shareSheet: ShareSheet;
+  clipboard: Clipboard;
+  filePicker: FilePicker;
+  photoPicker: PhotoPicker;
+  viewCapture: ViewCapture;
+  TimePicker: ComponentType<TimePickerProps>;
+  /** BCP 47 tags, the most preferred first. */
+  deviceLanguages: readonly string[];
+}
