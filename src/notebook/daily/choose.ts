@@ -1,0 +1,94 @@
+import { subDays } from 'date-fns/subDays';
+import type { Id, Quote } from '../../types/model';
+import type { Notebook, RuleContext } from '../notebook';
+
+type Random = RuleContext['random'];
+
+const REST_DAYS = 30;
+const BLIND_DRAWS = 64;
+
+/** Uniform among the items that fit. Nearly all usually do, so blind draws come before a scan. */
+export function randomWhere<T>(
+  items: readonly T[],
+  fits: (item: T) => boolean,
+  random: Random,
+): T | undefined {
+  const drawFrom = (some: readonly T[]) =>
+    some[Math.floor(random() * some.length)];
+  for (let left = Math.min(BLIND_DRAWS, items.length); left > 0; left--) {
+    const item = drawFrom(items)!;
+    if (fits(item)) {
+      return item;
+    }
+  }
+  return drawFrom(items.filter(fits));
+}
+
+/** The quote, unless it is gone or the reader left it or its book out. */
+export function dailyCandidate(
+  { quotes, books }: Notebook,
+  quoteId: Id | undefined,
+): Quote | undefined {
+  const quote = quotes.get(quoteId);
+  const leftOut = quote?.skipDaily || books.get(quote?.bookId)?.skipDaily;
+  return leftOut ? undefined : quote;
+}
+
+function allCandidates({ quotes, books }: Notebook): readonly Quote[] {
+  const leftOutBooks = new Set<Id | undefined>(
+    books
+      .all()
+      .filter(book => book.skipDaily)
+      .map(book => book.id),
+  );
+  return quotes
+    .all()
+    .filter(quote => !quote.skipDaily && !leftOutBooks.has(quote.bookId));
+}
+
+/** Whether a notebook that had no candidate may have one now. It costs only what changed. */
+export function mayHaveGainedCandidate(before: Notebook, after: Notebook) {
+  let gained = false;
+  after.quotes.forEachDifference(before.quotes, (_, quote) => {
+    gained ||= dailyCandidate(after, quote?.id) !== undefined;
+  });
+  after.books.forEachDifference(before.books, (was, is) => {
+    gained ||= Boolean(was?.skipDaily) && !is?.skipDaily;
+  });
+  return gained;
+}
+
+interface Occasion {
+  moment: Date;
+  /** The quotes of the days that lead up to this one, in order. */
+  earlier: readonly Id[];
+  /** An earlier choice, which stands unless a better one exists. */
+  standingId?: Id;
+}
+
+/**
+ * Chooses among the quotes not shown for 30 days. When there are none, any
+ * will do but those of the last few days, so that each morning still differs.
+ */
+export function createChooser(notebook: Notebook, random: Random) {
+  let candidates: readonly Quote[] | undefined;
+  const pool = () => (candidates ??= allCandidates(notebook));
+
+  return ({ moment, earlier, standingId }: Occasion): Quote | undefined => {
+    const standing = dailyCandidate(notebook, standingId);
+    const choose = (fits: (quote: Quote) => boolean) =>
+      standing && fits(standing) ? standing : randomWhere(pool(), fits, random);
+
+    const restedSince = subDays(moment, REST_DAYS).toISOString();
+    const rested = choose(
+      ({ id, lastShownAt = '' }) =>
+        lastShownAt < restedSince && !earlier.includes(id),
+    );
+    if (rested) {
+      return rested;
+    }
+    const gap = Math.floor(pool().length / 2);
+    const latest = earlier.slice(Math.max(0, earlier.length - gap));
+    return choose(({ id }) => !latest.includes(id));
+  };
+}

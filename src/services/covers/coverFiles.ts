@@ -1,0 +1,53 @@
+import { v4 as uuid } from 'uuid';
+import type { Notebook } from '../../notebook/notebook';
+import type { FileSystem, Photo } from '../../types/files';
+
+export const COVERS_FOLDER = 'covers';
+
+/** A cover file never changes, so its path always stands for the same image. */
+async function createCoverFile(
+  documents: FileSystem,
+  extension: Photo['extension'],
+  fill: (path: string) => Promise<void>,
+): Promise<string> {
+  const path = `${COVERS_FOLDER}/${uuid()}.${extension}`;
+  await documents.makeFolder(COVERS_FOLDER);
+  await fill(path);
+  return path;
+}
+
+/** Resolves to the new file's path, for a book's `coverLocalPath`. */
+export const saveCoverFile = (documents: FileSystem, image: Photo) =>
+  createCoverFile(documents, image.extension, path =>
+    documents.write(path, image.content),
+  );
+
+export const downloadCoverFile = (documents: FileSystem, url: string) =>
+  createCoverFile(documents, 'jpg', path => documents.download(url, path));
+
+/** The files of the notebook's books, the recently deleted ones included. */
+export function coverPathsOf({ books, trash }: Notebook): string[] {
+  return books
+    .all()
+    .concat(trash.all().flatMap(entry => entry.books))
+    .flatMap(book => book.coverLocalPath ?? []);
+}
+
+/**
+ * Removes the files that nothing needs, and never rejects. Run it only at
+ * start-up: later, an open editor or an undo may hold a file that no book names.
+ */
+export async function sweepCoverFiles(
+  documents: FileSystem,
+  notebook: Notebook,
+  alsoNeeded: readonly string[] = [],
+): Promise<void> {
+  const files = await documents.list(COVERS_FOLDER).catch(() => []);
+  const needed = new Set(coverPathsOf(notebook).concat(alsoNeeded));
+  for (const { name } of files) {
+    const path = `${COVERS_FOLDER}/${name}`;
+    if (!needed.has(path)) {
+      await documents.remove(path).catch(() => {});
+    }
+  }
+}
