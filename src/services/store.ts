@@ -2,11 +2,10 @@ import { v4 as uuid } from 'uuid';
 import { applyChange, type Change, type Receipt } from '../notebook/change';
 import type { Notebook, RuleContext } from '../notebook/notebook';
 import type { Clock } from '../types/device';
-import type { Repository } from '../types/repository';
+import type { Repository, SaveOptions } from '../types/repository';
 import { dayOf } from '../utils/days';
 import { createObservable, type Observable } from '../utils/observable';
 import { createQueue } from '../utils/queue';
-import type { WorkOptions } from '../utils/work';
 
 export interface Store extends Observable<Notebook> {
   /**
@@ -18,7 +17,7 @@ export interface Store extends Observable<Notebook> {
       notebook: Notebook,
       context: RuleContext,
     ) => Change | Promise<Change>,
-    options?: WorkOptions,
+    options?: SaveOptions,
   ): Promise<Receipt>;
 }
 

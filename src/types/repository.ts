@@ -9,9 +9,19 @@ export interface OpenedNotebook {
   damage: Message[];
 }
 
+export interface OpenOptions {
+  /** The reader's answer to a refusal: set aside what can't be read, and open the rest. */
+  salvage?: boolean;
+}
+
+export interface SaveOptions extends WorkOptions {
+  /** Also erases every earlier state of the notebook from the disk. */
+  eraseHistory?: boolean;
+}
+
 export interface Repository {
   /** Rejects with a `Refusal` rather than take a notebook that it can't read for an empty one. */
-  open(): Promise<OpenedNotebook>;
-  /** Resolves once the change is on disk. `after` is the notebook with it applied. */
-  save(change: Change, after: Notebook, options?: WorkOptions): Promise<void>;
+  open(options?: OpenOptions): Promise<OpenedNotebook>;
+  /** Resolves once the change is on disk. `after` is the notebook with it applied. One save at a time. */
+  save(change: Change, after: Notebook, options?: SaveOptions): Promise<void>;
 }

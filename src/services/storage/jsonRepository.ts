@@ -1,0 +1,97 @@
+import { applyChange } from '../../notebook/change';
+import { EMPTY_NOTEBOOK } from '../../notebook/notebook';
+import { DiskFullError, type FileSystem } from '../../types/files';
+import type { Repository } from '../../types/repository';
+import { Refusal } from '../../utils/refusal';
+import { removeQuietly } from './fileParts';
+import { eraseBefore, listJournal, setAside } from './journal';
+import { createJournalWriter, type JournalWriter } from './journalWriter';
+import { replay, type Replay } from './replay';
+
+export interface JsonRepository extends Repository {
+  /** Resolves once no snapshot is being written in the background. */
+  idle(): Promise<void>;
+}
+
+/** Going on would give up what an update or another try may still bring back, so the reader decides. */
+function refuseUnlessRecoverable({ notebook, faulty, lostChanges }: Replay) {
+  if (faulty.some(({ state }) => state === 'newer')) {
+    throw new Refusal('storage.newerVersion');
+  }
+  if (lostChanges && faulty.some(({ state }) => state === 'unreadable')) {
+    throw new Refusal('storage.unreadable');
+  }
+  if (lostChanges && notebook === EMPTY_NOTEBOOK) {
+    throw new Refusal('storage.nothingRecovered');
+  }
+}
+
+/** Keeps the notebook as numbered change files, folded now and then into a snapshot. */
+export function createJsonRepository(documents: FileSystem): JsonRepository {
+  let writer: JournalWriter;
+  /** Set while a recovered notebook is only in memory. No change may be saved on top of that. */
+  let saveRecovery: (() => Promise<void>) | undefined;
+
+  async function recover({ notebook, faulty }: Replay) {
+    const repairs = {};
+    const mended = applyChange(notebook, repairs);
+    saveRecovery = async () => {
+      for (const { file } of faulty) {
+        await setAside(documents, file);
+      }
+      await writer.append(repairs);
+      await writer.fold(mended);
+      saveRecovery = undefined;
+    };
+    // On a full disk the notebook still opens, and the next save tries again.
+    await saveRecovery().catch(() => {});
+    return mended;
+  }
+
+  return {
+    async open({ salvage } = {}) {
+      const journal = await listJournal(documents).catch(error => {
+        throw error instanceof DiskFullError
+          ? error
+          : new Refusal('storage.unreadable');
+      });
+      const replayed = await replay(journal.files);
+      if (!salvage) {
+        refuseUnlessRecoverable(replayed);
+      }
+      const { notebook, base, faulty, lostChanges } = replayed;
+      for (const path of journal.unfinished) {
+        await removeQuietly(documents, path);
+      }
+      if (base?.kind === 'reset' && base !== journal.files[0]) {
+        await eraseBefore(documents, base.number).catch(() => {});
+      }
+      writer = createJournalWriter(documents, journal.files, base);
+      saveRecovery = undefined;
+      if (!lostChanges && faulty.length === 0) {
+        return { notebook, damage: [] };
+      }
+      return {
+        notebook: await recover(replayed),
+        damage: [
+          {
+            key: lostChanges ? 'storage.partlyRecovered' : 'storage.recovered',
+          },
+        ],
+      };
+    },
+
+    async save(change, after, options) {
+      if (options?.eraseHistory) {
+        await writer.reset(after, options);
+        saveRecovery = undefined;
+      } else {
+        await saveRecovery?.();
+        await writer.append(change, options);
+        writer.foldWhenDue(after);
+      }
+    },
+
+    idle: () => writer.idle(),
+  };
+}
