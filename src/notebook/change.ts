@@ -1,3 +1,4 @@
+import type { Work } from '../utils/work';
 import {
   TABLE_NAMES,
   type Notebook,
@@ -21,6 +22,11 @@ export type Rule<Input> = (
   input: Input,
   context: RuleContext,
 ) => Change;
+
+/** A rule that may touch much of the notebook, and so runs in slices. */
+export type SlowRule<Input> = (
+  ...args: Parameters<Rule<Input>>
+) => Work<Change>;
 
 /** A saved change, with enough to undo it. */
 export interface Receipt {

@@ -23,3 +23,7 @@ export function checkedText(field: TextField, typed = ''): string {
   }
   return typed.trim();
 }
+
+/** A field left blank is absent, never an empty string. */
+export const optionalText = (field: TextField, typed?: string) =>
+  checkedText(field, typed) || undefined;

@@ -8,14 +8,19 @@ import type {
   Tag,
 } from './model';
 
-/** The rows that one delete took away, waiting in "Recently deleted". */
+/** What one delete took away, waiting in "Recently deleted". */
 export interface TrashEntry {
+  /** That of the deleted book, character or list, when there is one. */
   id: Id;
-  kind: 'quotes' | 'book' | 'character' | 'list';
   deletedAt: Instant;
-  books: Book[];
+  book?: Book;
+  character?: Character;
+  list?: BookList;
   quotes: Quote[];
-  characters: Character[];
+  /** The quotes' tags, which may have gone with them. */
   tags: Tag[];
-  lists: BookList[];
+  /** The rows that stayed in the notebook, and pointed at the book or character. */
+  tiedQuoteIds: Id[];
+  tiedCharacterIds: Id[];
+  listPlaces: { listId: Id; index: number }[];
 }

@@ -67,6 +67,11 @@ export const common = {
     message: 'Your notebook is safe. Go back and try again.',
   },
   errors: {
+    tagExists: 'There is already a tag named “{{name}}”.',
+    needSameSeries:
+      'A character can only be in several books when they share a series. Give the books the same series name first.',
+    badNumber: 'Use a number, such as 2 or 2.5.',
+    badRating: 'A rating goes from 0 to 5 stars.',
     required: 'This can’t be empty.',
     tooLong_one:
       '{{count, number}} character too long. The limit is {{max, number}}.',

@@ -67,6 +67,11 @@ export const common = {
     message: 'Tu cuaderno está a salvo. Vuelve atrás e inténtalo de nuevo.',
   },
   errors: {
+    tagExists: 'Ya hay una etiqueta llamada «{{name}}».',
+    needSameSeries:
+      'Un personaje solo puede estar en varios libros si son de la misma serie. Primero ponles el mismo nombre de serie.',
+    badNumber: 'Escribe un número, como 2 o 2,5.',
+    badRating: 'La valoración va de 0 a 5 estrellas.',
     required: 'Esto no puede quedar vacío.',
     tooLong_one:
       'Sobra {{count, number}} carácter. El límite es {{max, number}}.',

@@ -67,6 +67,11 @@ export const common = {
     message: 'Seu caderno está a salvo. Volte e tente de novo.',
   },
   errors: {
+    tagExists: 'Já existe uma etiqueta chamada “{{name}}”.',
+    needSameSeries:
+      'Um personagem só pode estar em vários livros se eles forem da mesma série. Primeiro dê a eles o mesmo nome de série.',
+    badNumber: 'Digite um número, como 2 ou 2,5.',
+    badRating: 'A avaliação vai de 0 a 5 estrelas.',
     required: 'Isto não pode ficar vazio.',
     tooLong_one:
       'Há {{count, number}} caractere a mais. O limite é {{max, number}}.',

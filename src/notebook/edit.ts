@@ -1,0 +1,24 @@
+import type { Instant } from '../types/model';
+import { Refusal } from '../utils/refusal';
+import type { Row, Table } from './table';
+
+/** An edit is always newer than what it replaces, even with the clock set back, so it wins a merge. */
+export function edited<T extends { updatedAt: Instant }>(
+  row: T,
+  fields: Partial<T>,
+  now: Instant,
+): T {
+  const updatedAt =
+    now > row.updatedAt
+      ? now
+      : new Date(Date.parse(row.updatedAt) + 1).toISOString();
+  return { ...row, ...fields, updatedAt };
+}
+
+export function existing<T extends Row>(table: Table<T>, id: string): T {
+  const row = table.get(id);
+  if (!row) {
+    throw new Refusal('common.gone.title');
+  }
+  return row;
+}

@@ -1,0 +1,92 @@
+import type { Work } from '../utils/work';
+import {
+  applyChange,
+  type Receipt,
+  type SlowRule,
+  type TableChange,
+} from './change';
+import { quotesOfBook, quotesOfCharacter } from './lookups';
+import { mendedChange } from './mend';
+import type { Notebook, TableName } from './notebook';
+import type { Row, Table } from './table';
+
+type Fields = Row & Record<string, unknown>;
+type IsNeeded = (notebook: Notebook, made: Fields, current: Fields) => boolean;
+
+const wasEdited: IsNeeded = (_, made, current) =>
+  made.updatedAt !== current.updatedAt;
+
+/** When a row that the change made outlives its undo. Quotes go first, since the rest depends on those that stay. */
+const STILL_NEEDED: [TableName, IsNeeded][] = [
+  ['quotes', wasEdited],
+  [
+    'books',
+    (...args) =>
+      wasEdited(...args) || quotesOfBook(args[0], args[1].id).length > 0,
+  ],
+  [
+    'characters',
+    (...args) =>
+      wasEdited(...args) || quotesOfCharacter(args[0], args[1].id).length > 0,
+  ],
+  ['lists', (_, made, current) => made !== current],
+  // Mending drops the tags that end up unused.
+  ['tags', () => true],
+  ['shareLinks', () => true],
+  ['trash', () => false],
+  ['imports', () => false],
+];
+
+/** Takes one change back, and keeps whatever the reader has done since. */
+export const undo: SlowRule<Receipt> = function* (notebook, receipt, context) {
+  let current = notebook;
+  for (const [name, isNeeded] of STILL_NEEDED) {
+    current = applyChange(current, {
+      [name]: yield* undoTable(current, receipt, name, isNeeded),
+    });
+    yield;
+  }
+  return yield* mendedChange(notebook, current, context);
+};
+
+function* undoTable(
+  notebook: Notebook,
+  { before, after }: Receipt,
+  name: TableName,
+  isNeeded: IsNeeded,
+): Work<TableChange<Row>> {
+  const tableOf = (version: Notebook) =>
+    version[name] as Table<Row> as Table<Fields>;
+  const differences: [Fields | undefined, Fields | undefined][] = [];
+  tableOf(after).forEachDifference(tableOf(before), (...pair) =>
+    differences.push(pair),
+  );
+  const put: Row[] = [];
+  const remove: string[] = [];
+  for (const [was, made] of differences) {
+    const current = tableOf(notebook).get((was ?? made)!.id);
+    if (was && !made && !current) {
+      put.push(was);
+    } else if (was && made && current) {
+      put.push(reverted(was, made, current));
+    } else if (!was && made && current && !isNeeded(notebook, made, current)) {
+      remove.push(made.id);
+    }
+    yield;
+  }
+  return { put, remove };
+}
+
+/** Only the fields that still hold what the change put in them go back. */
+function reverted(was: Fields, made: Fields, current: Fields): Fields {
+  if (current === made) {
+    return was;
+  }
+  const row = { ...current };
+  for (const field of Object.keys({ ...was, ...made })) {
+    if (current[field] === made[field]) {
+      row[field] = was[field];
+    }
+  }
+  return row;
+}
