@@ -34,7 +34,7 @@ const parentOf = (path: string) => path.substring(0, path.lastIndexOf('/'));
 const nameOf = (path: string) => path.slice(path.lastIndexOf('/') + 1);
 const missing = (path: string) => new Error(`ENOENT: '${path}'`);
 
-/** The rules of a phone's file system, over any medium. */
+/** The rules of a phone's file system, over any medium. In `stored`, a folder precedes its content. */
 export function createFileTree<Part>(
   medium: Medium<Part>,
   stored: Entry<Part>[] = [],
@@ -133,6 +133,8 @@ export function createFileTree<Part>(
       name: nameOf(path),
       size: parts.reduce((sum, part) => sum + medium.sizeOf(part), 0),
     }));
+
+  stored.forEach(insert);
 
   return {
     makeFolder: path => inTurn(() => makeFolder(path)),

@@ -51,6 +51,9 @@ export interface Photo {
   extension: 'jpg' | 'png';
 }
 
+/** In pixels: enough for the largest cover that a screen shows. */
+export const PHOTO_LONGEST_SIDE = 900;
+
 export interface PhotoPicker {
   /** A photo scaled down to cover size, or undefined when the reader cancels. */
   pick(): Promise<Photo | undefined>;
