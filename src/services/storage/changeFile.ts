@@ -40,7 +40,7 @@ export interface ChangeFile {
 
 function coversOf({ books, trash }: Change): string[] | undefined {
   const paths = (trash?.put ?? [])
-    .flatMap(entry => entry.books)
+    .flatMap(entry => entry.book ?? [])
     .concat(books?.put ?? [])
     .flatMap(book => book.coverLocalPath ?? []);
   return paths.length > 0 ? paths : undefined;

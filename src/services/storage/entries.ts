@@ -31,7 +31,12 @@ const IS_USABLE: { [Name in TableName]: (row: Rows[Name]) => unknown } = {
   shareLinks: row => row.scope && row.scopeIds && row.status,
   dailyQuotes: row => row.quoteId,
   trash: row =>
-    row.books && row.quotes && row.characters && row.tags && row.lists,
+    row.deletedAt &&
+    row.quotes &&
+    row.tags &&
+    row.tiedQuoteIds &&
+    row.tiedCharacterIds &&
+    row.listPlaces,
   imports: row => row.quoteFingerprints,
 };
 

@@ -1,8 +1,11 @@
 import { applyChange } from '../../notebook/change';
+import { mend } from '../../notebook/mend';
 import { EMPTY_NOTEBOOK } from '../../notebook/notebook';
 import { DiskFullError, type FileSystem } from '../../types/files';
 import type { Repository } from '../../types/repository';
 import { Refusal } from '../../utils/refusal';
+import { runInSlices } from '../../utils/work';
+import { ruleContext } from '../store';
 import { removeQuietly } from './fileParts';
 import { eraseBefore, listJournal, setAside } from './journal';
 import { createJournalWriter, type JournalWriter } from './journalWriter';
@@ -33,7 +36,8 @@ export function createJsonRepository(documents: FileSystem): JsonRepository {
   let saveRecovery: (() => Promise<void>) | undefined;
 
   async function recover({ notebook, faulty }: Replay) {
-    const repairs = {};
+    const context = ruleContext({ now: () => new Date() });
+    const repairs = await runInSlices(mend(notebook, context));
     const mended = applyChange(notebook, repairs);
     saveRecovery = async () => {
       for (const { file } of faulty) {
