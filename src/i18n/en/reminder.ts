@@ -1,1 +1,4 @@
-export const reminder = {};
+export const reminder = {
+  title: 'Your quote of the day is ready',
+  channel: 'Daily reminder',
+};

@@ -1,1 +1,4 @@
-export const reminder = {};
+export const reminder = {
+  title: 'Tu cita del día está lista',
+  channel: 'Recordatorio diario',
+};

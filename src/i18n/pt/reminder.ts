@@ -1,1 +1,4 @@
-export const reminder = {};
+export const reminder = {
+  title: 'Sua citação do dia está pronta',
+  channel: 'Lembrete diário',
+};
