@@ -5,6 +5,7 @@ export interface CoverCandidate {
   /** The catalogue's key of the work. No two candidates of one search share it. */
   externalId: string;
   title: string;
+  subtitle?: string;
   /** The main author first. */
   authors: string[];
   /** Small, for choosing. */
@@ -15,8 +16,6 @@ export interface CoverCandidate {
 
 export interface CoverQuery {
   title: string;
-  /** Narrows the search to this author's books. */
-  author?: string;
   /** Editions in this language are preferred. */
   language: Language;
 }

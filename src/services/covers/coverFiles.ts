@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import type { Notebook } from '../../notebook/notebook';
 import type { FileSystem, Photo } from '../../types/files';
+import { removeQuietly } from '../storage/fileParts';
 
 export const COVERS_FOLDER = 'covers';
 
@@ -29,7 +30,7 @@ export const downloadCoverFile = (documents: FileSystem, url: string) =>
 export function coverPathsOf({ books, trash }: Notebook): string[] {
   return books
     .all()
-    .concat(trash.all().flatMap(entry => entry.books))
+    .concat(trash.all().flatMap(entry => entry.book ?? []))
     .flatMap(book => book.coverLocalPath ?? []);
 }
 
@@ -47,7 +48,7 @@ export async function sweepCoverFiles(
   for (const { name } of files) {
     const path = `${COVERS_FOLDER}/${name}`;
     if (!needed.has(path)) {
-      await documents.remove(path).catch(() => {});
+      await removeQuietly(documents, path);
     }
   }
 }
