@@ -10,7 +10,7 @@ export interface DictationScript {
   say?: string;
   /** Ends the listening with this failure after the last word. */
   fail?: DictationFailure;
-  /** Ends after the last word, as Android does. By default it listens until stopped, as iOS does. */
+  /** Ends after the last word, as a phone does at a long pause. By default it listens until stopped. */
   endsByItself?: boolean;
   millisecondsPerWord?: number;
 }

@@ -39,13 +39,13 @@ export interface Reminder {
   body: string;
 }
 
+export type ReminderTap = Pick<Reminder, 'day' | 'quoteId'>;
+
 export interface Notifier {
   /** Leaves exactly these reminders scheduled. Android lists them under `channelName`. */
   replaceAll(reminders: Reminder[], channelName: string): Promise<void>;
   /** Also reports the tap that started the app. */
-  onOpen(
-    listener: (tap: Pick<Reminder, 'day' | 'quoteId'>) => void,
-  ): Unsubscribe;
+  onOpen(listener: (tap: ReminderTap) => void): Unsubscribe;
 }
 
 export type DictationFailure =
@@ -63,13 +63,15 @@ export interface DictationListener {
 }
 
 export interface Dictation {
-  /** Never rejects: a failure to start arrives through `onEnd`. */
+  /** Asks for the permission when needed. Never rejects: a failure to start arrives through `onEnd`. */
   start(language: Language, listener: DictationListener): Promise<void>;
+  /** The last words, and then `onEnd`, can arrive a moment after this resolves. */
   stop(): Promise<void>;
 }
 
+/** Both resolve to false when the reader is known to have cancelled, which only iOS tells. */
 export interface ShareSheet {
-  /** Paths are in the caches folder. Resolves to false when the reader cancels. */
+  /** Paths are in the caches folder. The receiving app may read them after this resolves. */
   shareFiles(paths: string[], mimeType: string): Promise<boolean>;
   shareText(text: string): Promise<boolean>;
 }
