@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { CoverSource } from './covers';
 import type {
   Clipboard,
   Clock,
@@ -17,6 +18,7 @@ import type {
   KeyValueStore,
   PhotoPicker,
 } from './files';
+import type { ShareBackend } from './shareBackend';
 
 /** All that the app needs from the outside. An entry point builds one and hands it to `App`. */
 export interface Platform {
@@ -37,4 +39,7 @@ export interface Platform {
   TimePicker: ComponentType<TimePickerProps>;
   /** BCP 47 tags, the most preferred first. */
   deviceLanguages: readonly string[];
+  coverSource: CoverSource;
+  /** Missing in a build that was given no share server. */
+  shareBackend?: ShareBackend;
 }

@@ -5,6 +5,8 @@ import {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { getLocales } from 'react-native-localize';
+import { createOpenLibrary } from '../../api/openLibrary';
+import { createShareServer } from '../../api/shareServer';
 import type { Platform } from '../../types/platform';
 import { createPhoneDictation } from './dictation';
 import { phoneFilePicker } from './filePicker';
@@ -18,7 +20,7 @@ import { phonePhotoPicker } from './photoPicker';
 import { createPhoneShareSheet } from './shareSheet';
 import { phoneViewCapture } from './viewCapture';
 
-export function createPhonePlatform(): Platform {
+export function createPhonePlatform(shareServerUrl?: string): Platform {
   const caches = createPhoneFiles(CachesDirectoryPath);
   const permissions = createPhonePermissions();
   const deviceLanguages = getLocales().map(locale => locale.languageTag);
@@ -41,5 +43,9 @@ export function createPhonePlatform(): Platform {
     viewCapture: phoneViewCapture,
     TimePicker: PhoneTimePicker,
     deviceLanguages,
+    coverSource: createOpenLibrary(),
+    shareBackend: shareServerUrl
+      ? createShareServer(shareServerUrl)
+      : undefined,
   };
 }
