@@ -3,26 +3,31 @@ import type { Id, Quote } from '../../types/model';
 import type { Notebook, RuleContext } from '../notebook';
 
 type Random = RuleContext['random'];
+type Fits = (quote: Quote) => boolean;
 
 const REST_DAYS = 30;
 const BLIND_DRAWS = 64;
 
-/** Uniform among the items that fit. Nearly all usually do, so blind draws come before a scan. */
-export function randomWhere<T>(
-  items: readonly T[],
-  fits: (item: T) => boolean,
-  random: Random,
-): T | undefined {
-  const drawFrom = (some: readonly T[]) =>
-    some[Math.floor(random() * some.length)];
-  for (let left = Math.min(BLIND_DRAWS, items.length); left > 0; left--) {
-    const item = drawFrom(items)!;
-    if (fits(item)) {
-      return item;
+const draw = (quotes: readonly Quote[], random: Random) =>
+  quotes[Math.floor(random() * quotes.length)];
+
+/** Nearly every quote usually fits, so a few draws spare a scan of them all. */
+function drawBlindly(quotes: readonly Quote[], fits: Fits, random: Random) {
+  for (let left = Math.min(BLIND_DRAWS, quotes.length); left > 0; left--) {
+    const quote = draw(quotes, random)!;
+    if (fits(quote)) {
+      return quote;
     }
   }
-  return drawFrom(items.filter(fits));
+  return undefined;
 }
+
+/** Uniform among the quotes that fit. */
+export const randomWhere = (
+  quotes: readonly Quote[],
+  fits: Fits,
+  random: Random,
+) => drawBlindly(quotes, fits, random) ?? draw(quotes.filter(fits), random);
 
 /** The quote, unless it is gone or the reader left it or its book out. */
 export function dailyCandidate(
@@ -73,11 +78,17 @@ interface Occasion {
 export function createChooser(notebook: Notebook, random: Random) {
   let candidates: readonly Quote[] | undefined;
   const pool = () => (candidates ??= allCandidates(notebook));
+  const drawCandidate = (fits: Fits) =>
+    drawBlindly(
+      notebook.quotes.all(),
+      quote => fits(quote) && dailyCandidate(notebook, quote.id) !== undefined,
+      random,
+    ) ?? randomWhere(pool(), fits, random);
 
   return ({ moment, earlier, standingId }: Occasion): Quote | undefined => {
     const standing = dailyCandidate(notebook, standingId);
-    const choose = (fits: (quote: Quote) => boolean) =>
-      standing && fits(standing) ? standing : randomWhere(pool(), fits, random);
+    const choose = (fits: Fits) =>
+      standing && fits(standing) ? standing : drawCandidate(fits);
 
     const restedSince = subDays(moment, REST_DAYS).toISOString();
     const rested = choose(

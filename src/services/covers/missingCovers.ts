@@ -7,13 +7,17 @@ import type { Core } from '../core';
 import { fetchDetails, type CoverDetails } from './details';
 import { catalogueTitle, sureMatch } from './sureMatch';
 
-/** One failed search is bad luck. This many in a row, and the catalogue is out of reach. */
+/** One failed lookup is bad luck. This many in a row, and the catalogue is out of reach. */
 const MAX_FAILURES_IN_A_ROW = 3;
+const UNREACHABLE: CoverDetails = {
+  fields: {},
+  coverFailure: 'needsConnection',
+};
 
 export interface MissingCoversResult {
   /** Each cover is saved as it is found, so these stay however the job ended. */
   found: number;
-  /** `needsConnection` also means that some searches failed, and another run may find more. */
+  /** `needsConnection` also means that some lookups failed, and another run may find more. */
   ending: 'finished' | 'stopped' | 'needsConnection' | 'diskFull';
 }
 
@@ -71,19 +75,20 @@ export async function findMissingCovers(
       return { found, ending: 'needsConnection' };
     }
     const book = store.get().books.get(id);
-    let details: CoverDetails | undefined;
-    try {
-      details = isWorthLookingUp(book) ? await lookUp(book) : undefined;
-      failuresInARow = 0;
-    } catch {
-      failuresInARow++;
-      ending = 'needsConnection';
-    }
+    const details = isWorthLookingUp(book)
+      ? await lookUp(book).catch(() => UNREACHABLE)
+      : undefined;
     if (signal?.aborted) {
       return { found, ending: 'stopped' };
     }
     if (details?.coverFailure === 'diskFull') {
       return { found, ending: 'diskFull' };
+    }
+    if (details?.coverFailure) {
+      failuresInARow++;
+      ending = 'needsConnection';
+    } else {
+      failuresInARow = 0;
     }
     if (book && details?.fields.coverLocalPath) {
       const { fields } = details;
