@@ -10,6 +10,10 @@ function refusalIn(error: unknown): ShareError | undefined {
     return undefined;
   }
   const { data, status, headers } = error.response;
+  // A proxy's limit on size is as final as the server's.
+  if (status === ERROR_STATUS['too-large']) {
+    return new ShareError({ error: 'too-large' });
+  }
   return data && ERROR_STATUS[data.error] === status
     ? new ShareError(data, Number(headers['retry-after']) * 1000 || 0)
     : undefined;

@@ -21,7 +21,10 @@ export interface ShareBackend {
 }
 
 export class ShareError extends Error {
-  constructor(readonly body: ShareErrorBody, readonly retryAfterMs = 0) {
+  constructor(
+    readonly body: ShareErrorBody | { error: 'too-large' },
+    readonly retryAfterMs = 0,
+  ) {
     super(body.error);
   }
 }

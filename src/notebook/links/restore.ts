@@ -3,13 +3,12 @@ import { idsOf, uniqueBy } from '../../utils/arrays';
 import type { Change } from '../change';
 import type { Notebook, RuleContext } from '../notebook';
 import { newAddress, provenAddress } from './address';
+import { isDeleting } from './state';
 import { hasOwnPage, pendingDelete } from './takeDown';
 import { termsOf } from './terms';
 
 /** The server corrects a revision that is too low, while one too high leaves no room to count on. */
 const HIGHEST_ADOPTED_REVISION = 2 ** 31;
-
-const isDeleting = (link: ShareLink) => link.status === 'deleting';
 
 /** The links whose pages go when a backup with these links replaces the notebook. With none, a wipe. */
 export function linksTakenDown(

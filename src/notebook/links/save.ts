@@ -1,0 +1,98 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import type { Day, Id } from '../../types/model';
+import type { LinkChoices, ShareLink } from '../../types/shareLink';
+import { Refusal, type Message } from '../../utils/refusal';
+import type { Rule } from '../change';
+import { existing } from '../edit';
+import { checkedText, textProblem } from '../fields';
+import type { Notebook } from '../notebook';
+import { newAddress } from './address';
+import { isDeleting, isExpired, isLive } from './state';
+import { currentGuard } from './stop';
+import { termsOf } from './terms';
+
+/** A new id saves a new link. */
+export interface LinkInput extends LinkChoices {
+  id: Id;
+}
+
+/** Why these choices can't be saved, by field. */
+export function linkProblems(
+  notebook: Notebook,
+  { id, recipientLabel, scope, scopeIds, stopAt, expiresOn }: LinkInput,
+  today: Day,
+): { [Field in keyof LinkChoices]?: Message } {
+  const old = notebook.shareLinks.get(id);
+  const when = (wrong: boolean | undefined, key: Message['key']) =>
+    wrong ? { key } : undefined;
+  const isPage = (page: number) => Number.isInteger(page) && page >= 0;
+  const isToCome = (day: Day) => isValid(parseISO(day)) && day >= today;
+  const isNewDate = expiresOn !== undefined && expiresOn !== old?.expiresOn;
+  return {
+    recipientLabel: textProblem('recipientLabel', recipientLabel),
+    scopeIds: when(
+      scope !== 'all' && scopeIds.length === 0,
+      scope === 'lists' ? 'links.errors.noLists' : 'links.errors.noBooks',
+    ),
+    stopAt: when(stopAt && !isPage(stopAt.page), 'links.errors.badPage'),
+    expiresOn: when(isNewDate && !isToCome(expiresOn), 'links.errors.pastDate'),
+  };
+}
+
+function listedLink(notebook: Notebook, id: Id): ShareLink {
+  const link = existing(notebook.shareLinks, id);
+  if (isDeleting(link)) {
+    throw new Refusal('common.gone.title');
+  }
+  return link;
+}
+
+function guarded(notebook: Notebook, link: ShareLink): ShareLink {
+  const stopGuard = currentGuard(notebook, link);
+  if (link.stopAt && !stopGuard) {
+    throw new Refusal('links.errors.stopBookGone');
+  }
+  return { ...link, stopGuard };
+}
+
+/** A new link is a draft. A live one goes on to publish its new choices. */
+export const saveLink: Rule<LinkInput> = (notebook, input, { now, today }) => {
+  const problems = linkProblems(notebook, input, today);
+  const problem = Object.values(problems).find(Boolean);
+  if (problem) {
+    throw new Refusal(problem.key, problem.values);
+  }
+  const { id } = input;
+  const old = notebook.shareLinks.get(id) && listedLink(notebook, id);
+  const link = guarded(notebook, {
+    ...(old ?? { id, ...newAddress(), revision: 0, createdAt: now }),
+    ...termsOf(input, old),
+    recipientLabel: checkedText('recipientLabel', input.recipientLabel),
+    status: old && isLive(old) ? 'stale' : 'draft',
+    problem: undefined,
+  });
+  return { shareLinks: { put: [link] } };
+};
+
+/** Publishes a draft, confirms a link from a backup, or tries a failed one again. */
+export const publishLink: Rule<Id> = (notebook, id, { now }) => {
+  const link = guarded(notebook, listedLink(notebook, id));
+  if (!isLive(link) && isExpired(link, now)) {
+    throw new Refusal('links.errors.pastDate');
+  }
+  return {
+    shareLinks: {
+      put: [
+        {
+          ...link,
+          status: 'stale',
+          unconfirmed: undefined,
+          problem: undefined,
+          // The backup may be older than the page, so from here on a delete must reach the server.
+          revision: Math.max(link.revision, link.unconfirmed ? 1 : 0),
+        },
+      ],
+    },
+  };
+};
