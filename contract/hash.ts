@@ -2,6 +2,8 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { stringify } from 'safe-stable-stringify';
 
+export const HASH_PATTERN = /^[0-9a-f]{64}$/;
+
 /** JSON with sorted keys and no spaces, so that equal values give equal text. */
 export const canonicalJson = (value: object): string => stringify(value);
 

@@ -7,6 +7,8 @@ export const SHARE_LIMITS = {
   snapshotDepth: 32,
   /** JSON values in one body. Tiny values take far more memory parsed than sent. */
   snapshotValues: 1_500_000,
+  /** Books, groups and short runs of quotes, as the server stores them. */
+  parts: 100_000,
   books: 10_000,
   quotes: 200_000,
   coverBytes: 5 * MB,

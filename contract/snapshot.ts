@@ -4,6 +4,7 @@ import {
   type TProperties,
   type TSchema,
 } from '@sinclair/typebox';
+import { HASH_PATTERN } from './hash';
 import { TEXT_FIELDS, type TextField } from './textFields';
 import { CHARACTER_ROLES, LANGUAGES, QUOTE_KINDS } from './vocabulary';
 
@@ -27,7 +28,7 @@ const text = (field: TextField) =>
 const oneOf = <Word extends string>(words: readonly Word[]) =>
   Type.Unsafe<Word>({ type: 'string', enum: words });
 
-const sha256 = Type.String({ pattern: '^[0-9a-f]{64}$' });
+const sha256 = Type.String({ pattern: HASH_PATTERN.source });
 
 const entries = <Item>(list: 'books' | 'quotes', minItems = 0) =>
   Type.Array(Type.Unsafe<Entry<Item>>({ $ref: `#/$defs/${list}` }), {
@@ -51,7 +52,7 @@ const quote = only({
   kind: oneOf(QUOTE_KINDS),
   page: Optional(text('page')),
   comment: Optional(text('comment')),
-  characters: Optional(Type.Array(text('characterName'))),
+  characters: Optional(Type.Array(text('characterName'), { maxItems: 1000 })),
 });
 
 const character = only({
