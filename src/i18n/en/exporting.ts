@@ -1,1 +1,32 @@
-export const exporting = {};
+export const exporting = {
+  everything: 'My quotes',
+  yes: 'Yes',
+  columns: {
+    text: 'Quote',
+    title: 'Book',
+    author: 'Author',
+    page: 'Page',
+    kind: 'Kind',
+    comment: 'Comment',
+    tags: 'Tags',
+    characters: 'Characters',
+    roles: 'Roles',
+    favorite: 'Favorite',
+    date: 'Date',
+    location: 'Location',
+    neverShare: 'Never share',
+    skipDaily: 'Not in daily quote',
+    seriesName: 'Series',
+    seriesNumber: 'Number in series',
+    genre: 'Genre',
+    rating: 'Rating',
+    review: 'Review',
+    synopsis: 'Synopsis',
+    lists: 'Lists',
+    bookSkipDaily: 'Book not in daily quote',
+    bookDate: 'Book added',
+  },
+  errors: {
+    nothing: 'There is nothing to export yet.',
+  },
+};

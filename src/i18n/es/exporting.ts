@@ -1,1 +1,32 @@
-export const exporting = {};
+export const exporting = {
+  everything: 'Mis citas',
+  yes: 'Sí',
+  columns: {
+    text: 'Cita',
+    title: 'Libro',
+    author: 'Autor',
+    page: 'Página',
+    kind: 'Tipo',
+    comment: 'Comentario',
+    tags: 'Etiquetas',
+    characters: 'Personajes',
+    roles: 'Papeles',
+    favorite: 'Favorita',
+    date: 'Fecha',
+    location: 'Posición',
+    neverShare: 'No compartir nunca',
+    skipDaily: 'Fuera de la cita del día',
+    seriesName: 'Serie',
+    seriesNumber: 'Número en la serie',
+    genre: 'Género',
+    rating: 'Valoración',
+    review: 'Reseña',
+    synopsis: 'Sinopsis',
+    lists: 'Listas',
+    bookSkipDaily: 'Libro fuera de la cita del día',
+    bookDate: 'Libro añadido',
+  },
+  errors: {
+    nothing: 'Aún no hay nada que exportar.',
+  },
+};

@@ -1,1 +1,32 @@
-export const exporting = {};
+export const exporting = {
+  everything: 'Minhas citações',
+  yes: 'Sim',
+  columns: {
+    text: 'Citação',
+    title: 'Livro',
+    author: 'Autor',
+    page: 'Página',
+    kind: 'Tipo',
+    comment: 'Comentário',
+    tags: 'Etiquetas',
+    characters: 'Personagens',
+    roles: 'Papéis',
+    favorite: 'Favorita',
+    date: 'Data',
+    location: 'Posição',
+    neverShare: 'Nunca compartilhar',
+    skipDaily: 'Fora da citação do dia',
+    seriesName: 'Série',
+    seriesNumber: 'Número na série',
+    genre: 'Gênero',
+    rating: 'Avaliação',
+    review: 'Resenha',
+    synopsis: 'Sinopse',
+    lists: 'Listas',
+    bookSkipDaily: 'Livro fora da citação do dia',
+    bookDate: 'Livro adicionado',
+  },
+  errors: {
+    nothing: 'Ainda não há nada para exportar.',
+  },
+};

@@ -1,0 +1,65 @@
+import Papa from 'papaparse';
+import { COLUMN_NAMES, keyword, type Column } from './columns';
+
+export interface Header {
+  delimiter: string;
+  /** As written, and as keywords. */
+  labels: string[];
+  names: string[];
+  columns: Partial<Record<Column, number>>;
+  /** Where in the file its line ends. */
+  end: number;
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MOST_LINES_ABOVE = 30;
+const LONGEST_HEADER = 4000;
+
+const NAMES_BY_COLUMN = Object.entries(COLUMN_NAMES).map(
+  ([column, names]) => [column as Column, names.split(' ')] as const,
+);
+
+function readHeader(line: string, delimiter: string, end: number): Header {
+  const labels = Papa.parse<string[]>(line, { delimiter }).data[0] ?? [];
+  const names = labels.map(keyword);
+  const columns: Header['columns'] = {};
+  for (const [column, known] of NAMES_BY_COLUMN) {
+    const name = known.find(candidate => names.includes(candidate));
+    if (name) {
+      columns[column] = names.indexOf(name);
+    }
+  }
+  return { delimiter, labels, names, columns, end };
+}
+
+/** Of the first lines, under each separator, the one that names the most columns. */
+export function findHeader(head: string): Header | undefined {
+  const nextLine = /[^\r\n]+/g;
+  let best: Header | undefined;
+  let mostNamed = 0;
+  for (
+    let index = 0, line;
+    index <= MOST_LINES_ABOVE && (line = nextLine.exec(head));
+    index++
+  ) {
+    for (const delimiter of DELIMITERS) {
+      const header = readHeader(
+        line[0].slice(0, LONGEST_HEADER),
+        delimiter,
+        nextLine.lastIndex,
+      );
+      const { text, title } = header.columns;
+      const named = Object.keys(header.columns).length;
+      // One known word is a header only at the very top. Further down it is just a word.
+      const isHeader =
+        named > 1
+          ? (text ?? title) !== undefined
+          : index === 0 && text !== undefined;
+      if (isHeader && named > mostNamed) {
+        best = header;
+        mostNamed = named;
+      }
+    }
+  }
+  return best;
+}

@@ -1,0 +1,41 @@
+import type { BookDetails } from '../content';
+import { isGarbled } from '../decode';
+import type { Shelf } from '../shelf';
+import type { ClippingType } from './details';
+
+/** In any language, the publisher's limit is a sentence in angle brackets. A tag of code is not. */
+const LIMIT_NOTICE = /^[<＜](?=.*(?: .+ |[\u3040-\u9fff]))[^<>="]{8,200}[>＞]$/;
+/** The highlight that reaches the limit is cut short, and the notice follows it. */
+const TRAILING_LIMIT_NOTICE =
+  /[<＜](?=[^<>]{0,150}(?:l[ií]mie?t|grenze|maxim|лимит|предел|огранич|上限))[^<>]{8,200}[>＞]$/i;
+
+function withoutLimitNotice(text: string): string {
+  if (!text.endsWith('>') && !text.endsWith('＞')) {
+    return text;
+  }
+  return LIMIT_NOTICE.test(text.slice(0, 300))
+    ? ''
+    : text.replace(TRAILING_LIMIT_NOTICE, '').trim();
+}
+
+/** The part of a Kindle's record that is worth keeping, if any. The rest is listed as skipped. */
+export function keptText(
+  { type, text }: { type: ClippingType; text: string },
+  { title, author = '' }: BookDetails,
+  shelf: Shelf,
+): string {
+  if (
+    type === 'bookmark' ||
+    isGarbled(text) ||
+    isGarbled(title) ||
+    isGarbled(author)
+  ) {
+    shelf.skip(type === 'bookmark' ? 'bookmark' : 'garbled', title, text);
+    return '';
+  }
+  const kept = type === 'highlight' ? withoutLimitNotice(text) : text;
+  if (!text || kept !== text) {
+    shelf.skip(text ? 'clippingLimit' : 'empty', title);
+  }
+  return kept;
+}
