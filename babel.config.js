@@ -1,4 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  plugins: [
+    // htmlparser2 has `export * as`, which the preset does not handle.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must come last.
+    'react-native-worklets/plugin',
+  ],
 };
