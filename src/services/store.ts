@@ -46,7 +46,7 @@ export function createStore(
         const before = state.get();
         const change = await decide(before, ruleContext(clock));
         const after = applyChange(before, change);
-        if (after !== before) {
+        if (after !== before || options?.eraseHistory) {
           await repository.save(change, after, options);
           state.set(after);
         }

@@ -44,8 +44,9 @@ export function createJsonRepository(documents: FileSystem): JsonRepository {
         await setAside(documents, file);
       }
       await writer.append(repairs);
-      await writer.fold(mended);
       saveRecovery = undefined;
+      // Without this snapshot, the next start only recovers once more.
+      await writer.fold(mended).catch(() => {});
     };
     // On a full disk the notebook still opens, and the next save tries again.
     await saveRecovery().catch(() => {});

@@ -3,7 +3,7 @@ import { EMPTY_NOTEBOOK, type Notebook } from '../../notebook/notebook';
 import { readChangeFile, type ChangeFile } from './changeFile';
 import { isSnapshot, type JournalFile } from './journal';
 
-const READS_AT_ONCE = 16;
+const READS_AT_ONCE = 64;
 
 export interface ReadFile {
   file: JournalFile;
