@@ -54,8 +54,13 @@ function runsOf<Item>(
 }
 
 // By its first letters, which few edits change.
-const quoteEndsRun = ({ text }: SharedQuote) =>
-  (text.charCodeAt(0) + text.charCodeAt(1) + text.charCodeAt(2)) % 16 === 0;
+function quoteEndsRun({ text }: SharedQuote): boolean {
+  let sum = 0;
+  for (let at = Math.min(text.length, 12) - 1; at >= 0; at--) {
+    sum += text.charCodeAt(at);
+  }
+  return sum % 7 === 0;
+}
 
 /** Groups the parts, and then the groups, until the list is short. */
 function* nest(parts: Part[], cutByContent = true): Steps<Part[]> {

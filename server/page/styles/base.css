@@ -3,6 +3,7 @@
   --sans: 'Inter Variable', system-ui, sans-serif;
   --gutter: clamp(12px, 3vw, 32px);
   --measure: 66rem;
+  --board: rgb(113 128 150 / 40%);
 }
 
 * {
@@ -113,12 +114,13 @@ a:focus-visible {
   font: italic 1.125rem/1.5 var(--serif);
 }
 
+@media (min-width: 24rem) {
 .summary::before,
 .summary::after {
   content: '';
   width: clamp(16px, 6vw, 56px);
   border-top: 1px solid var(--outline);
-}
+}}
 
 .notice {
   display: grid;
@@ -148,7 +150,7 @@ a:focus-visible {
 }
 
 .notice .board {
-  fill: var(--divider);
+  fill: var(--board);
 }
 
 .advice {

@@ -1,5 +1,6 @@
 .chapter {
   --cover: clamp(80px, 24vw, 120px);
+  position: relative;
   scroll-margin-top: 16px;
 }
 
@@ -157,7 +158,7 @@
 /* An open book: the cover stays on the left while its quotes pass on the right. */
 @media screen and (min-width: 52rem) {
   .chapter:has(section) {
-    --cover: 168px;
+    --cover: 148px;
     display: grid;
     grid-template-columns: 14rem 1fr;
     align-items: start;
@@ -173,8 +174,10 @@
   }
 
   .back {
-    grid-column: 2;
-    margin-bottom: -32px;
+    position: absolute;
+    right: 56px;
+    bottom: 8px;
+    margin: 0;
   }
 
   @media (min-height: 36rem) {

@@ -73,7 +73,7 @@
 }
 
 .shelf:has(li:nth-child(13)) {
-  --cover: clamp(60px, 17.5vw, 92px);
+  --cover: clamp(72px, 19.5vw, 104px);
 }
 
 /* The boards are a repeating background, so each row stands on one however the covers wrap. */
@@ -85,7 +85,7 @@
   padding-inline: 8px;
   background: linear-gradient(
       transparent var(--board-top),
-      var(--divider) 0 calc(var(--board-top) + 8px),
+      var(--board) 0 calc(var(--board-top) + 8px),
       rgb(0 0 0 / 10%) 0,
       transparent
     )
