@@ -23,8 +23,8 @@ export const GLOBALS = new Set([
     cancelIdleCallback clearImmediate clearInterval clearTimeout console fetch
     global navigator performance process queueMicrotask requestAnimationFrame
     requestIdleCallback self setImmediate setInterval setTimeout window`),
-  // Metro's module system, and the polyfill that index.js loads
-  ...words('__d __r crypto'),
+  // Metro's prelude and module system, and the polyfill that index.js loads
+  ...words('__d __r nativePerformanceNow crypto'),
 ]);
 
 /** Missing from globals that exist. */

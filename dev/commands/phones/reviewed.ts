@@ -1,6 +1,6 @@
 /** React Native itself, which knows its engine. */
 export const TRUSTED =
-  /^(__prelude__|node_modules\/(react|react-native|@react-native|scheduler)\/)/;
+  /^node_modules\/(react|react-native|@react-native|scheduler)\//;
 
 const NEWER_BYTE_METHODS = [
   'Uint8Array.fromBase64',
