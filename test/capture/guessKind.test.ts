@@ -11,6 +11,8 @@ test.each([
   ['phrase', 'All is well'],
   ['phrase', '吾輩は猫である。名前はまだ無い。'],
   ['phrase', '学而不思则罔'],
+  ['phrase', 'Simplify.\n\nThen simplify again.'],
+  ['phrase', 'Two virtues:\n1. Silence\n2. Order'],
   ['phrase', '“The mass of men lead lives of quiet desperation.”'],
   ['phrase', 'La libertad —ese don— no se vende.'],
   ['dialogue', '"Who are you?" said the Caterpillar.'],

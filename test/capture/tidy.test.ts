@@ -26,6 +26,7 @@ test.each([
 test.each([
   'Tyger Tyger, burning bright,\nIn the forests of the night;\n\nWhat immortal hand or eye,\nCould frame thy fearful symmetry?',
   'Volverán las oscuras golondrinas\nen tu balcón sus nidos a colgar',
+  `Words.\n\nExcerpt From\n${'Kindle Kobo Kindle\n'.repeat(30)}and more`,
   '—¿De quién es?\n—Es la casa de Bernarda Alba',
 ])('leaves the lines of %j', text => {
   expect(tidyPastedText(text)).toEqual({ text });
@@ -44,6 +45,7 @@ test.each([
     'Words.\n\nAusten, Jane (2012-05-12). Emma (Kindle Locations 12-13).  . Kindle Edition.',
     emma,
   ],
+  ['Words.\n\nAusten, Jane. Emma . Penguin. Edición de Kindle.', emma],
   ['Words.\n\nAusten, Jane. Emma. Penguin Books. Kindle Edition.', emma],
   [
     'Words.\n\nWells, H. G.. The Time Machine (p. xi). Kindle Edition.',

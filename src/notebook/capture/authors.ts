@@ -45,12 +45,12 @@ export function isSameAuthor(one: string, other: string): boolean {
   const [fewer, more] = [plainWords(one), plainWords(other)].sort(
     (a, b) => a.length - b.length,
   ) as [string[], string[]];
+  const names = new Set(more);
+  const initials = new Set(more.map(name => name[0]));
   return (
-    fewer.some(name => name.length > 1 && more.includes(name)) &&
-    fewer.every(name =>
-      more.some(
-        whole => whole === name || whole[0] === name || whole === name[0],
-      ),
+    fewer.some(name => name.length > 1 && names.has(name)) &&
+    fewer.every(
+      name => names.has(name) || initials.has(name) || names.has(name[0]!),
     )
   );
 }

@@ -16,7 +16,7 @@ const EXCERPT =
   '(?:Excerpt [Ff]rom|(?:Fragmento|Pasaje|Extracto|Trecho|Excerto) de)';
 const BY = '(?:by|de|por)';
 const ADVERT =
-  '(?:\\s*https?://\\S+)?(?:\\n+.*(?:https?://|copyright|derechos de autor|direitos (?:autorais|de autor)|Kindle|Kobo|Google Play).*)*';
+  '(?:\\s*https?://\\S+)?(?:\\n+(?=.*(?:https?://|copyright|derechos de autor|direitos (?:autorais|de autor)|Kindle|Kobo|Google Play)).+)*';
 
 const atEnd = (citation: string) => new RegExp(`${citation}${ADVERT}$`);
 
@@ -36,7 +36,7 @@ function readKindleReference(reference: string): Citation {
   return {
     title: place
       ? rest.slice(0, place.index)
-      : rest.replace(/(\S{4})\. [^.]*$/, '$1'),
+      : rest.replace(/(\S{4}| )\. [^.]*$/, '$1'),
     author,
     page: place?.[1],
   };

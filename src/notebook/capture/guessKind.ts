@@ -20,6 +20,9 @@ const ATTRIBUTED_SPEECH = new RegExp(
 );
 const ONE_SPEECH_AFTER_ANOTHER = /[.!?…。！？]["”»」]\s*["“«「]/;
 
+const BLANK_LINE = /\n\s*\n/;
+const LIST_ITEM = /^ *(?:[•*·]|\d+[.)]) /m;
+
 function isWord(text: string): boolean {
   return (
     text.length <= LONGEST_WORD &&
@@ -40,7 +43,12 @@ export function guessKind(typed: string): QuoteKind {
   ) {
     return 'dialogue';
   }
-  if (isVerse(lines)) {
+  // A stanza has several lines, where a short paragraph has one.
+  if (
+    isVerse(lines) &&
+    lines.length >= 2 * text.split(BLANK_LINE).length &&
+    !LIST_ITEM.test(text)
+  ) {
     return 'verse';
   }
   if (ATTRIBUTED_SPEECH.test(text) || ONE_SPEECH_AFTER_ANOTHER.test(text)) {

@@ -1,4 +1,5 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { cleanLine } from './clean';
 import type { FileDate } from './content';
 
 /** How each month begins in English, Spanish, Portuguese, French, German, Italian, Dutch and Russian. */
@@ -32,11 +33,12 @@ const MONTH_THEN_DAY = new RegExp(
 );
 const YEAR_LAST = new RegExp(`^(\\d\\d?)[-/.](\\d\\d?)[-/.]${YEAR}`);
 const TIME =
-  /(\d\d?)[:h](\d\d)(?::(\d\d)(\.\d{3})?[.\d]*)?(?: ?(z\b|utc$|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?$))?/;
-const AFTERNOON = /[\d ]p\.? ?m\b|下午|晚上|午後|오후/;
-const MORNING = /\d ?a\.? ?m\b|上午|凌晨|午前|오전/;
+  /(\d\d?)[:hH]([0-5]\d)(?:(:[0-5]\d(?:\.\d{3})?)[.\d]*)?\s?(?:([apAP])\.?\s?[mM]|(Z\b|UTC$)|([+-](?:0\d|1[0-4])(?::?[0-5]\d)?$))?/;
+/** Chinese, Japanese and Korean put these before the time. */
+const AFTERNOON = /下午|晚上|午後|오후/;
+const MORNING = /上午|凌晨|午前|오전/;
 
-const twoDigits = (number: string | number) => String(number).padStart(2, '0');
+const twoDigits = (number: number) => (number < 10 ? '0' : '') + number;
 
 const monthNumber = (name = '') =>
   MONTH_STARTS.get(name.slice(0, 3)) ?? MONTH_STARTS.get(name.slice(0, 4));
@@ -56,29 +58,9 @@ function yearMonthDay(text: string, dayFirst: boolean) {
   return dayFirst ? [year, second, first] : [year, first, second];
 }
 
-function readTime(text: string): string {
-  const [, hours, minutes = '', seconds = '00', fraction = '', zone = ''] =
-    TIME.exec(text) ?? [];
-  let hour = Number(hours);
-  if (AFTERNOON.test(text)) {
-    hour = (hour % 12) + 12;
-  } else if (hour === 12 && MORNING.test(text)) {
-    hour = 0;
-  }
-  const offset = zone === 'z' || zone === 'utc' ? 'Z' : zone;
-  return hour < 24 && minutes < '60' && seconds < '60'
-    ? `T${twoDigits(hour)}:${minutes}:${seconds}${fraction}${offset}`
-    : '';
-}
-
-/** Finds the date in a text. `dayFirst` says how to read 01/02/2024. */
-export function readDate(
-  written: string,
-  dayFirst = true,
-): FileDate | undefined {
-  const text = written.toLowerCase();
+function readDay(written: string, dayFirst: boolean) {
   const [shortYear = NaN, month = NaN, day = NaN] = yearMonthDay(
-    text,
+    cleanLine(written).toLowerCase(),
     dayFirst,
   ).map(Number);
   const century = shortYear < 70 ? 2000 : 1900;
@@ -89,9 +71,43 @@ export function readDate(
     month <= 12 &&
     day >= 1 &&
     (day <= 28 || day <= getDaysInMonth(new Date(year, month - 1)));
-  return exists
-    ? `${year}-${twoDigits(month)}-${twoDigits(day)}${readTime(text)}`
-    : undefined;
+  return {
+    written,
+    dayFirst,
+    day: exists ? `${year}-${twoDigits(month)}-${twoDigits(day)}` : undefined,
+    half: (AFTERNOON.test(written) && 'p') || (MORNING.test(written) && 'a'),
+  };
+}
+
+/** Records come in order, so most share their day with the one before. */
+let latest = readDay('', true);
+
+/** Finds the date in a text. `dayFirst` says how to read 01/02/2024. */
+export function readDate(text: string, dayFirst = true): FileDate | undefined {
+  const time = TIME.exec(text);
+  const written = time ? text.slice(0, time.index) : text;
+  if (written !== latest.written || dayFirst !== latest.dayFirst) {
+    latest = readDay(written, dayFirst);
+  }
+  if (!latest.day || !time) {
+    return latest.day;
+  }
+  const {
+    1: hours,
+    2: minutes,
+    3: seconds = ':00',
+    4: half = latest.half,
+    5: utc,
+    6: offset = '',
+  } = time;
+  const hour = half
+    ? (Number(hours) % 12) + ('pP'.includes(half) ? 12 : 0)
+    : Number(hours);
+  return hour < 24
+    ? `${latest.day}T${twoDigits(hour)}:${minutes}${seconds}${
+        utc ? 'Z' : offset
+      }`
+    : latest.day;
 }
 
 /** What a date such as 25/02/2024 shows about the order of its column. */

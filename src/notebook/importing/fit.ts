@@ -1,7 +1,8 @@
 import { TEXT_FIELDS, type TextField } from '../../../contract/textFields';
+import { unique } from '../../utils/arrays';
 import type { Work } from '../../utils/work';
 import { LONE_NOTE, type FileBook, type FileQuote } from './content';
-import type { Shelf } from './shelf';
+import { RECORDS_A_STEP, type Shelf } from './shelf';
 
 const UP_TO_LAST_SENTENCE_END =
   /^[^]*(?:[.!?…]["”»’')]?\s|[。！？][」』”]?(?=[^]))/;
@@ -36,6 +37,16 @@ function* partsOf(field: TextField, text: string): Generator<string> {
 
 const mayNotFit = (field: TextField, text = '') =>
   text.length > TEXT_FIELDS[field].max;
+
+/** Most quotes are a short text and little else. */
+const isBare = ({ text, page, notes, tags, characters }: FileQuote) =>
+  !(
+    mayNotFit('comment', notes?.join('\n\n')) ||
+    tags ||
+    characters ||
+    mayNotFit('quoteText', text) ||
+    mayNotFit('page', page)
+  );
 
 type Shorten = <Text extends string | undefined>(
   field: TextField,
@@ -85,8 +96,12 @@ export function* fitBooks(shelf: Shelf): Work<FileBook[]> {
     };
     const quotes: FileQuote[] = [];
     for (const quote of book.quotes) {
-      for (const part of fitQuote(quote, shorten)) {
-        quotes.push(part);
+      if (!isBare(quote)) {
+        for (const part of fitQuote(quote, shorten)) {
+          quotes.push(part);
+          yield;
+        }
+      } else if (quotes.push(quote) % RECORDS_A_STEP === 0) {
         yield;
       }
     }
@@ -98,7 +113,7 @@ export function* fitBooks(shelf: Shelf): Work<FileBook[]> {
       genre: shorten('genre', book.genre),
       review: shorten('review', book.review),
       synopsis: shorten('synopsis', book.synopsis),
-      lists: book.lists?.map(name => shorten('listName', name)),
+      lists: unique(book.lists ?? []).map(name => shorten('listName', name)),
       quotes,
     });
     yield;

@@ -18,7 +18,7 @@ const textOf = (value: unknown) =>
     : '';
 
 export const isKoreader = (head: string) =>
-  /^(?:\[\s*)?\{\s*"/.test(head) && /"(?:entries|documents)"\s*:/.test(head);
+  /^[[{/]/.test(head) && /"(?:entries|documents)"\s*:/.test(head);
 
 function documentsOf(json: string): unknown[] {
   try {

@@ -1,4 +1,3 @@
-import { unique } from '../../utils/arrays';
 import type { Message } from '../../utils/refusal';
 import type { Work } from '../../utils/work';
 import { bestNamesake, bookKey, titleKey } from '../capture/findMatchingBook';
@@ -12,6 +11,9 @@ import {
 
 /** The shape of every format's reader: it puts what it finds on a shelf. */
 export type Reader<Source> = (source: Source, shelf: Shelf) => Work<void>;
+
+/** For the quickest loops, where yielding at each record would cost more than reading it. */
+export const RECORDS_A_STEP = 64;
 
 export type Shelf = ReturnType<typeof createShelf>;
 
@@ -66,9 +68,7 @@ export function createShelf() {
         Object.assign(book, { [field]: details[field] });
       }
     }
-    if (details.lists?.length) {
-      book.lists = unique([...(book.lists ?? []), ...details.lists]);
-    }
+    details.lists?.forEach(name => (book.lists ??= []).push(name));
   }
 
   return {

@@ -48,13 +48,13 @@ export function findHeader(head: string): Header | undefined {
         delimiter,
         nextLine.lastIndex,
       );
-      const { text, title } = header.columns;
+      const { text, title, author } = header.columns;
       const named = Object.keys(header.columns).length;
       // One known word is a header only at the very top. Further down it is just a word.
       const isHeader =
         named > 1
-          ? (text ?? title) !== undefined
-          : index === 0 && text !== undefined;
+          ? (text ?? title ?? author) !== undefined
+          : index === 0 && (text ?? title) !== undefined;
       if (isHeader && named > mostNamed) {
         best = header;
         mostNamed = named;

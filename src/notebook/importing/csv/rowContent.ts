@@ -63,12 +63,10 @@ export function quoteOfRow(
     page: row.page(pageColumn),
     location: pageColumn === 'location' ? undefined : row.location(),
     tags: row.list('tags'),
-    characters: row
-      .list('characters')
-      .map((name, index) => ({
-        name,
-        role: roleNamed(roles[index]) ?? 'other',
-      })),
+    characters: row.list('characters').map((name, index) => ({
+      name,
+      role: roleNamed(roles[index]) ?? 'other',
+    })),
     favorite: row.flag('favorite'),
     neverShare: row.flag('neverShare'),
     skipDaily: row.flag('skipDaily'),

@@ -13,6 +13,8 @@ export interface Sheet {
   dayFirst: boolean;
 }
 
+const BLANK = /^[\s-]*$/;
+
 /** One clear date settles its column. With none, the reader is told how it was read. */
 function* isDayFirst(
   rows: string[][],
@@ -79,7 +81,10 @@ export function* eachRow(
       row.skip('extraCells');
     } else if (used.some(column => isGarbled(cells[column] ?? ''))) {
       row.skip('garbled');
-    } else {
+    } else if (
+      row.verbatim ||
+      used.some(column => !BLANK.test(cells[column] ?? ''))
+    ) {
       read(row);
     }
     yield (1 + index / rows.length) / 2;

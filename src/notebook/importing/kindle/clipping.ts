@@ -6,6 +6,7 @@ export interface Clipping extends PageSpan {
   quote: FileQuote;
   /** Where it stands in the file. */
   order: number;
+  isLeftover: boolean;
 }
 
 /** The clippings of one book that are measured alike, and so can be compared. */
@@ -22,5 +23,11 @@ export const byPlace = (clippings: readonly Clipping[]) =>
   [...clippings].sort((a, b) => a.first - b.first);
 
 /** Of clippings that start at or before a place, those that reach it. */
-export const reaching = (clippings: readonly Clipping[], place: number) =>
-  clippings.filter(({ last }) => last >= place).slice(-MOST_AT_ONE_PLACE);
+export function reaching(clippings: readonly Clipping[], place: number) {
+  const found = clippings.filter(
+    ({ last, isLeftover }) => last >= place && !isLeftover,
+  );
+  return found.length > MOST_AT_ONE_PLACE
+    ? found.slice(-MOST_AT_ONE_PLACE)
+    : found;
+}

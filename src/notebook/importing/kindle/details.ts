@@ -11,7 +11,7 @@ const BOOKMARK =
   /bookmark|marcador|signet|lesezeichen|segnalibro|bladwijzer|закладка|书签|書籤|ブックマーク/i;
 const NOTE = /\bnot(?:[ae]|iz|itie)\b|заметка|笔记|筆記|备注|メモ/i;
 
-const NUMBER = '(?:\\d{1,3}(?:[., ]\\d{3}){1,2}(?!\\d)|\\d{1,9})';
+const NUMBER = '\\d+(?:[.,\\s]\\d\\d\\d(?!\\d))*';
 const RANGE = `(${NUMBER})(?: ?(?:[-–—]|a|à|bis|to|t/m) ?(${NUMBER}))?`;
 const ROMAN_RANGE = '([ivxlcdm]+)(?:[-–]([ivxlcdm]+))?\\b';
 
@@ -36,15 +36,28 @@ export function readType(details: string): ClippingType {
   return NOTE.test(details) ? 'note' : 'highlight';
 }
 
+/** Only a number of five characters or more can have a separator, as 1.881 does. */
+const digitsOf = (number: string) =>
+  number.length < 5 ? number : number.replace(/\D/g, '');
+
+function toSpan(start: string, end = start): PageSpan | undefined {
+  const span = { first: Number(digitsOf(start)), last: Number(digitsOf(end)) };
+  if (!Number.isSafeInteger(span.first)) {
+    return undefined;
+  }
+  // A range may be shortened, as in 1201-2.
+  return span.first <= span.last
+    ? span
+    : pageSpan(`${span.first}-${digitsOf(end)}`);
+}
+
 export function readPlace(details: string): Place {
   const page = PAGE.exec(details) ?? PAGE_WORD_LAST.exec(details);
   const firstPage = page?.[1] ?? page?.[3];
   const lastPage = page?.[2] ?? page?.[4] ?? firstPage;
-  const [, first, last = first] = LOCATION.exec(details) ?? [];
+  const range = LOCATION.exec(details);
   return {
     page: firstPage === lastPage ? firstPage : `${firstPage}-${lastPage}`,
-    locations: first
-      ? pageSpan(`${first}-${last}`.replace(/ /g, ''))
-      : undefined,
+    locations: range ? toSpan(range[1]!, range[2]) : undefined,
   };
 }

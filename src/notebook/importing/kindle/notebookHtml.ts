@@ -15,6 +15,8 @@ const ROLES = [
   'noteText',
 ] as const;
 const PART_LENGTH = 16 * 1024;
+const FEWEST_LETTERS_A_LOCATION = 25;
+const SPARE_LOCATIONS = 50;
 
 interface Block {
   role: (typeof ROLES)[number];
@@ -79,7 +81,11 @@ function canHold(highlight: FileQuote, noteLocation: number | undefined) {
   const distance = Math.abs(
     (noteLocation ?? NaN) - (highlight.location ?? NaN),
   );
-  return Number.isNaN(distance) || distance <= 10 + highlight.text.length / 25;
+  return (
+    Number.isNaN(distance) ||
+    distance <=
+      SPARE_LOCATIONS + highlight.text.length / FEWEST_LETTERS_A_LOCATION
+  );
 }
 
 export const readKindleNotebook: Reader<string> = function* (html, shelf) {

@@ -8,6 +8,7 @@ import { fingerprint, type Memory } from './memory';
 export interface Match {
   quote: FileQuote;
   print: string;
+  earlierPrints: string[];
   /** The quote that it became, which the reader may have edited, moved or deleted since. */
   id?: Id;
 }
@@ -67,14 +68,15 @@ export function* matchQuotes(
   }
   const matches: Match[] = [];
   for (const quote of fromFile) {
-    matches.push({ quote, print: textPrint(quote.text) });
+    const earlierPrints = quote.earlierTexts?.map(textPrint).reverse() ?? [];
+    matches.push({ quote, print: textPrint(quote.text), earlierPrints });
     yield;
   }
   const surestFirst: ((match: Match) => string[])[] = [
     ({ print, quote }) => [print + quote.date],
     ({ print, quote }) => [atPlace(print, quote)],
     ({ print }) => [print],
-    ({ quote }) => quote.earlierTexts?.map(textPrint).reverse() ?? [],
+    ({ earlierPrints }) => earlierPrints,
   ];
   for (const keysOf of candidates.size > 0 ? surestFirst : []) {
     for (const match of matches) {

@@ -7,7 +7,7 @@ import { edited } from '../../edit';
 import { createGrouping } from '../../grouping';
 import { quotesOfBook } from '../../lookups';
 import type { Notebook } from '../../notebook';
-import type { FileBook } from '../content';
+import type { FileBook, FileQuote } from '../content';
 import type { Draft } from './draft';
 import { matchQuotes, type Match } from './matchQuotes';
 import { createMemory } from './memory';
@@ -44,36 +44,49 @@ const recordsByBook = createGrouping<ImportRecord>(({ bookId }) =>
 );
 
 function findBook(notebook: Notebook, from: FileBook): Book | undefined {
+  const became = notebook.books.get(notebook.imports.get(from.key)?.bookId);
+  if (became) {
+    return became;
+  }
   const namesakes = booksTitled(notebook, from.title);
   const exported = namesakes.filter(book => book.createdAt === from.date);
-  return (
-    notebook.books.get(notebook.imports.get(from.key)?.bookId) ??
-    bestNamesake(exported, from) ??
-    bestNamesake(namesakes, from)
-  );
+  return bestNamesake(exported, from) ?? bestNamesake(namesakes, from);
+}
+
+function updateQuote(
+  id: Id,
+  from: FileQuote,
+  target: Target,
+): keyof QuoteCounts {
+  const { quotes, notebook, context } = target.draft;
+  const quote = quotes.get(id) ?? notebook.quotes.get(id);
+  if (!quote) {
+    return 'deleted';
+  }
+  const changes = news(quote, from, target);
+  if (Object.keys(changes).length === 0) {
+    return 'present';
+  }
+  quotes.set(id, edited(quote, changes, context.now));
+  return 'updated';
 }
 
 function* mergeQuotes(matches: Match[], target: Target): Work<QuoteCounts> {
-  const { draft, memory } = target;
   const counts = { new: 0, updated: 0, present: 0, deleted: 0 };
   let rowsAfter = matches.length;
-  for (const { quote: from, print, id } of matches) {
+  for (const match of matches) {
     rowsAfter--;
-    const saved = id && (draft.quotes.get(id) ?? draft.notebook.quotes.get(id));
-    const changes = saved ? news(saved, from, target) : {};
-    if (!id) {
-      const quote = newQuote(from, rowsAfter, target);
-      draft.quotes.set(quote.id, quote);
-      memory.tie(print, quote.id);
-      counts.new++;
-    } else if (saved && Object.keys(changes).length > 0) {
-      draft.quotes.set(id, edited(saved, changes, draft.context.now));
-      counts.updated++;
+    if (match.id) {
+      counts[updateQuote(match.id, match.quote, target)]++;
     } else {
-      counts[saved ? 'present' : 'deleted']++;
+      const quote = newQuote(match.quote, rowsAfter, target);
+      target.draft.quotes.set(quote.id, quote);
+      match.id = quote.id;
+      counts.new++;
     }
-    if (id) {
-      memory.tie(print, id);
+    // With its earlier texts known too, an older copy of the file adds nothing.
+    for (const print of [match.print, ...match.earlierPrints]) {
+      target.memory.tie(print, match.id);
     }
     yield 1 - rowsAfter / matches.length;
   }

@@ -60,6 +60,7 @@ function mergedComment(
       comment = longer;
     }
   }
+  earlierNotes.forEach(text => memory.learn(quote.id, 'note', text));
   return comment || undefined;
 }
 

@@ -33,7 +33,7 @@ export function draftCharacters(
   const keyOf = (name: string, book?: Book) =>
     `${book ? seriesKey(book) : ''}\n${nameKey(name)}`;
   const ids = new Map<string, Id>();
-  const changed = new Map<Id, Character>();
+  const named = new Map<Id, FileCharacter & { bookIds: Set<Id> }>();
   for (const {
     id,
     name,
@@ -45,29 +45,32 @@ export function draftCharacters(
     }
   }
   return {
-    rows: () => Array.from(changed.values()),
+    rows: () =>
+      Array.from(named).flatMap(([id, { name, role, ...met }]): Character[] => {
+        const saved = notebook.characters.get(id);
+        const bookIds = Array.from(met.bookIds);
+        if (!saved) {
+          return [{ id, name, role, bookIds, createdAt: now, updatedAt: now }];
+        }
+        return bookIds.length > saved.bookIds.length
+          ? [edited(saved, { bookIds }, now)]
+          : [];
+      }),
     idOf({ name, role }: FileCharacter, book?: Book): Id {
       // This import may have just given the book its series.
       const saved = notebook.books.get(book?.id) ?? book;
       const id =
         ids.get(keyOf(name, saved)) ?? ids.get(keyOf(name, book)) ?? newId();
       ids.set(keyOf(name, book), id);
-      const character = changed.get(id) ?? notebook.characters.get(id);
-      if (!character) {
-        const bookIds = book ? [book.id] : [];
-        changed.set(id, {
-          id,
+      if (!named.has(id)) {
+        named.set(id, {
           name,
           role,
-          bookIds,
-          createdAt: now,
-          updatedAt: now,
+          bookIds: new Set(notebook.characters.get(id)?.bookIds),
         });
-      } else if (book && !character.bookIds.includes(book.id)) {
-        changed.set(
-          id,
-          edited(character, { bookIds: [...character.bookIds, book.id] }, now),
-        );
+      }
+      if (book) {
+        named.get(id)!.bookIds.add(book.id);
       }
       return id;
     },
