@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { hashOfBytes } from '../../../contract/hash';
 import { SHARE_LIMITS } from '../../../contract/limits';
 import { createPace } from '../../utils/pace';
@@ -36,7 +36,7 @@ export function createCoverImages({
   const read = (path: string) =>
     documents
       .read(path)
-      .then(base64.decode)
+      .then(content => fromBase64(content))
       .catch(() => undefined);
 
   return {

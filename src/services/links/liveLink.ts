@@ -32,6 +32,8 @@ export function followLink(
     options,
     get,
     isCurrent,
+    snapshotOf: ({ library }: Parcel, isHeld: (hash: string) => boolean) =>
+      packer.write(library, get().revision, isHeld),
     hasExpired: () => packer.hasExpired(get()),
 
     /** Writes nothing when the fields hold these values already. */

@@ -1,4 +1,8 @@
-import { packLibrary, type PackedLibrary } from '../../../contract/packing';
+import {
+  packLibrary,
+  writeSnapshot,
+  type PackedLibrary,
+} from '../../../contract/packing';
 import type { SharedBook } from '../../../contract/snapshot';
 import {
   linkContent,
@@ -10,7 +14,12 @@ import { termsOf } from '../../notebook/links/terms';
 import type { ShareLink } from '../../types/shareLink';
 import { stage } from '../../utils/pace';
 import { createQueue } from '../../utils/queue';
-import { runInSlices, type WorkOptions } from '../../utils/work';
+import {
+  breathe,
+  runInSlices,
+  type Work,
+  type WorkOptions,
+} from '../../utils/work';
 import type { Core } from '../core';
 import type { CoverImages } from './coverImages';
 
@@ -25,6 +34,10 @@ export interface Parcel {
 export type Packer = ReturnType<typeof createPacker>;
 
 const NOTHING: LinkContent = { books: [], looseQuotes: [] };
+
+/** Without the breath, several short jobs in a row would run as one long one. */
+const inOwnSlices = <Result>(work: Work<Result>, options?: WorkOptions) =>
+  breathe().then(() => runInSlices(work, options));
 
 /** One for all links, so that a book which several show alike is built and hashed once. */
 export function createPacker(
@@ -63,7 +76,7 @@ export function createPacker(
     // An expired link sends only its date, which the server may never have had.
     const content = hasExpired(link)
       ? NOTHING
-      : await runInSlices(
+      : await inOwnSlices(
           linkContent(store.get(), link, language, cache),
           stage(options, 0, 0.1),
         );
@@ -79,7 +92,7 @@ export function createPacker(
       }
       return withCover(shown, hash);
     });
-    const library = await runInSlices(
+    const library = await inOwnSlices(
       packLibrary({
         libraryName,
         language,
@@ -96,6 +109,8 @@ export function createPacker(
     hasExpired,
     pack: (link: ShareLink, options: WorkOptions) =>
       enqueue(() => pack(link, options)),
+    write: (...args: Parameters<typeof writeSnapshot>) =>
+      enqueue(() => inOwnSlices(writeSnapshot(...args))),
     isCurrent: (parcel: Parcel, link: ShareLink) =>
       inputsOf(link).every((input, index) => input === parcel.madeFrom[index]),
   };

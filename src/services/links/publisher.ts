@@ -7,6 +7,7 @@ import { createObservable, type Observable } from '../../utils/observable';
 import { throwIfCancelled } from '../../utils/work';
 import type { Core } from '../core';
 import { createCoverImages } from './coverImages';
+import { heldParts } from './heldParts';
 import { followLink } from './liveLink';
 import { createPacker } from './packer';
 import { createRefresher } from './refresher';
@@ -34,13 +35,14 @@ function jobMakers(
   const covers = createCoverImages(core);
   const packer = createPacker(core, covers);
 
-  const publishing = ({ id }: ShareLink) =>
+  const publishing = ({ id, slug }: ShareLink) =>
     createRetryingJob(signal => {
       const link = followLink(store, packer, id, {
         signal,
         onProgress: fraction => report(id, fraction),
       });
-      const send = createSender(link, backend, covers);
+      const held = heldParts(platform.keyValues, slug);
+      const send = createSender(link, backend, covers, held);
       const refresh = createRefresher(core, link, send);
       return resting => refresh(resting).finally(() => report(id));
     });
@@ -49,6 +51,7 @@ function jobMakers(
     createRetryingJob(signal => async resting => {
       if (!resting && platform.network.isOnline()) {
         await backend.remove(link);
+        await heldParts(platform.keyValues, link.slug).forget();
         throwIfCancelled(signal);
         // By address, since a backup may have taken over the row's id meanwhile.
         await store.commit(({ shareLinks }) => {

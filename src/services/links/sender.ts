@@ -1,8 +1,7 @@
-import { partHashes, writeSnapshot } from '../../../contract/packing';
 import { ShareError, type ShareBackend } from '../../types/shareBackend';
 import { stage } from '../../utils/pace';
-import { runInSlices } from '../../utils/work';
 import type { CoverImages } from './coverImages';
+import type { HeldParts } from './heldParts';
 import { COVERS_SENT, PACKED, type LiveLink } from './liveLink';
 import type { Parcel } from './packer';
 
@@ -17,9 +16,8 @@ export function createSender(
   link: LiveLink,
   backend: ShareBackend,
   covers: CoverImages,
+  held: HeldParts,
 ) {
-  let held: Set<string> | undefined;
-
   async function sendCover(hash: string, path: string) {
     const image = await covers.read(path);
     if (!image) {
@@ -59,20 +57,19 @@ export function createSender(
     }));
 
   async function sendSnapshot(missing: Set<string>): Promise<Parcel> {
+    const wasHeld = await held.recall();
     const parcel = await link.currentParcel();
-    const { revision, lastPublishedAt } = link.get();
-    // After a start, a page that was published is taken to hold all until the server says otherwise.
+    const { lastPublishedAt } = link.get();
+    // On a new phone, a page that was published is taken to hold all until the server says otherwise.
     const isHeld = (hash: string) =>
-      !missing.has(hash) && (held?.has(hash) ?? lastPublishedAt !== undefined);
-    const snapshot = await runInSlices(
-      writeSnapshot(parcel.library, revision, isHeld),
-    );
+      !missing.has(hash) && (wasHeld?.(hash) ?? lastPublishedAt !== undefined);
+    const snapshot = await link.snapshotOf(parcel, isHeld);
     if (!link.isCurrent(parcel)) {
       return sendSnapshot(missing);
     }
     const options = stage(link.options, COVERS_SENT, 1);
     await backend.publish(link.get(), snapshot, options);
-    held = partHashes(parcel.library);
+    await held.remember(parcel.library);
     return parcel;
   }
 
