@@ -22,10 +22,11 @@ function plainForm(character: string): string {
   let plain = plainForms.get(character);
   if (plain === undefined) {
     const parts = character.normalize('NFKD');
+    // Part by part, so that the engine keeps a plain result at one byte a letter.
     plain =
       parts === character
         ? character.replace(ACCENTS, '').replace(INVISIBLE, '')
-        : fold(parts);
+        : parts.split('').map(fold).join('');
     plainForms.set(character, plain);
   }
   return plain;

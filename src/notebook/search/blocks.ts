@@ -1,9 +1,11 @@
 import type { Id, Instant } from '../../types/model';
-import { newestFirst } from '../order';
+import type { Work } from '../../utils/work';
+import { oldestFirst } from '../order';
+import { countLeading } from './countLeading';
 import type { FoldedText } from './grams';
-import { TEXTS_PER_SIEVE, type Sieve, type Sieves } from './sieve';
-
-const LONGEST_BLOCK = 600;
+import { CHUNK_SIZE, MOST_PLACES } from './places';
+import { makeSieve, type Sieve } from './sieve';
+import { contractionsIn } from './words';
 
 export interface Findable {
   id: Id;
@@ -12,63 +14,37 @@ export interface Findable {
 
 export interface Entry<T> extends FoldedText {
   row: T;
+  /** Of its creation. It settles nearly every comparison without a look at the row. */
+  minute: number;
 }
 
 /** Neighbours in the order of results. While it has no sieve, a search reads all of them. */
 export interface Block<T> {
   entries: Entry<T>[];
-  sieve: Sieve | undefined;
+  sieve?: Sieve;
+  sieving?: Work<Sieve>;
 }
 
-/** How many of these rows, which run newest first, come before this one. */
-function countBefore(
-  row: Findable,
-  length: number,
-  rowAt: (place: number) => Findable,
-): number {
-  let low = 0;
-  let high = length;
-  while (low < high) {
-    const middle = (low + high) >> 1; // eslint-disable-line no-bitwise
-    const other = rowAt(middle);
-    if (other !== row && newestFirst(other, row) < 0) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
+const minuteOf = (row: Findable) =>
+  Math.floor(Date.parse(row.createdAt) / 60000);
 
 /** Entries kept newest first, in blocks, so that an edit disturbs only its own block. */
-export function createBlocks<T extends Findable>(sieves: Sieves) {
-  const blocks: Block<T>[] = [{ entries: [], sieve: undefined }];
-  let sievedUpTo = 0;
+export function createBlocks<T extends Findable>() {
+  const blocks: Block<T>[] = [{ entries: [] }];
+  const unsieved = () => blocks.find(block => !block.sieve);
 
-  function locate(row: T) {
-    const at = countBefore(row, blocks.length - 1, place => {
-      const { entries } = blocks[place]!;
-      return entries[entries.length - 1]!.row;
+  function locate(row: T, minute = minuteOf(row)) {
+    const isNewer = (entry: Entry<T>) =>
+      entry.minute === minute
+        ? entry.row !== row && oldestFirst(row, entry.row) < 0
+        : entry.minute > minute;
+    const at = countLeading(blocks.length - 1, one => {
+      const { entries } = blocks[one]!;
+      return isNewer(entries[entries.length - 1]!);
     });
     const { entries } = blocks[at]!;
-    const place = countBefore(row, entries.length, one => entries[one]!.row);
+    const place = countLeading(entries.length, one => isNewer(entries[one]!));
     return { at, entries, place };
-  }
-
-  function dropSieve(at: number) {
-    blocks[at]!.sieve = undefined;
-    sievedUpTo = Math.min(sievedUpTo, at);
-  }
-
-  function split(at: number, longest: number) {
-    const { entries } = blocks[at]!;
-    const count = Math.ceil(entries.length / longest);
-    const edge = (part: number) => Math.floor((part * entries.length) / count);
-    const parts = Array.from({ length: count }, (_, part) => ({
-      entries: entries.slice(edge(part), edge(part + 1)),
-      sieve: undefined,
-    }));
-    blocks.splice(at, 1, ...parts);
   }
 
   return {
@@ -79,33 +55,43 @@ export function createBlocks<T extends Findable>(sieves: Sieves) {
       return entries[place]!;
     },
 
-    add(entry: Entry<T>) {
-      const { at, entries, place } = locate(entry.row);
+    add(row: T, text: string) {
+      const entry = {
+        row,
+        text,
+        contractions: contractionsIn(text),
+        minute: minuteOf(row),
+      };
+      const { at, entries, place } = locate(row, entry.minute);
+      // A row just saved comes first. In a block of its own, it spoils no large sieve.
+      if (place === 0 && blocks[at]!.sieve && entries.length > CHUNK_SIZE) {
+        blocks.splice(at, 0, { entries: [entry] });
+        return;
+      }
       entries.splice(place, 0, entry);
-      dropSieve(at);
-      if (entries.length > LONGEST_BLOCK) {
-        split(at, LONGEST_BLOCK);
+      blocks[at] = { entries };
+      if (entries.length > MOST_PLACES) {
+        blocks.splice(at, 0, { entries: entries.splice(0, MOST_PLACES / 2) });
       }
     },
 
     remove(row: T) {
       const { at, entries, place } = locate(row);
       entries.splice(place, 1);
-      dropSieve(at);
+      blocks[at] = { entries };
       if (entries.length === 0 && blocks.length > 1) {
         blocks.splice(at, 1);
       }
     },
 
-    lacksSieves: () => sievedUpTo < blocks.length,
+    lacksSieves: () => unsieved() !== undefined,
 
-    sieveNext() {
-      const block = blocks[sievedUpTo]!;
-      if (block.entries.length > TEXTS_PER_SIEVE) {
-        split(sievedUpTo, TEXTS_PER_SIEVE);
-      } else {
-        block.sieve ??= sieves.make(block.entries);
-        sievedUpTo++;
+    workOnSieve() {
+      const block = unsieved()!;
+      const step = (block.sieving ??= makeSieve(block.entries)).next();
+      if (step.done) {
+        block.sieve = step.value;
+        block.sieving = undefined;
       }
     },
   };

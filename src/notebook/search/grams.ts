@@ -2,19 +2,25 @@
 import { isLetter, type Contraction } from './words';
 
 // A gram is one to three characters of folded text, packed five bits each.
-// All that is not a letter counts as the same character, a gap.
+// Any run of what is not a letter counts as one character, a gap. The lowest
+// bit says that the three characters follow a gap.
+const STARTS_A_WORD = 1;
 const GAP = 27;
-const LAST_ONE = 0b11111;
-const LAST_TWO = 0b11111_11111;
-const LAST_THREE = 0b11111_11111_11111;
-const STARTS_A_WORD = 1 << 15;
-export const GRAM_COUNT = 1 << 16;
-/** No characters make this gram, so it is free to stand for something else. */
-export const HAS_A_CONTRACTION = 0;
+const LAST_ONE = 0b11111_0;
+const LAST_TWO = 0b11111_11111_0;
+/** A gap, after two codes that no character has. */
+const START_OF_TEXT = 0b11111_11111_00000_0 | (GAP << 1);
+const GRAM_COUNT = 1 << 16;
 
 export interface FoldedText {
   text: string;
   contractions: readonly Contraction[];
+}
+
+/** A text passes when it has a gram in this range. */
+export interface Probe {
+  from: number;
+  to: number;
 }
 
 function gramOf(characters: string): number {
@@ -23,78 +29,111 @@ function gramOf(characters: string): number {
     const code = characters.charCodeAt(at);
     gram = (gram << 5) | (isLetter(code) ? code - 96 : GAP);
   }
-  return gram;
+  return gram << 1;
 }
 
-/** The grams that a text must have in order to hold this one. */
-export const gramsIn = (text: string): number[] =>
-  Array.from({ length: Math.max(1, text.length - 2) }, (_, at) =>
-    gramOf(text.slice(at, at + 3)),
-  );
+/** A contraction's first two pairs of letters, each behind a code that no character has. */
+const contractionGrams = (word: string) =>
+  [
+    gramOf(word.slice(0, 2)) | ((GAP + 1) << 11),
+    gramOf(word.slice(1, 3)) | ((GAP + 2) << 11),
+  ].slice(0, word.length > 2 ? 2 : 1);
 
-export const openingGram = (word: string): number =>
-  gramOf(word.slice(0, 3)) | (isLetter(word.charCodeAt(0)) ? STARTS_A_WORD : 0);
+const plainOf = (text: string) => text.replace(/[^a-z]+/g, ' ');
+const only = (gram: number): Probe => ({ from: gram, to: gram });
+
+/**
+ * Some of what a text must have in order to hold this one, from its end
+ * backwards: phrases tend to open with a common word, which rules out little.
+ */
+export function probesFor(text: string, most: number): Probe[] {
+  const plain = plainOf(text);
+  const probes = [];
+  for (
+    let at = Math.max(0, plain.length - 3);
+    at >= 0 && probes.length < most;
+    at--
+  ) {
+    const gram = gramOf(plain.slice(at, at + 3));
+    probes.push(
+      at === 0
+        ? { from: gram, to: gram | STARTS_A_WORD }
+        : only(plain[at - 1] === ' ' ? gram | STARTS_A_WORD : gram),
+    );
+  }
+  return probes;
+}
+
+/** What a text must have for this one to begin in the middle of one of its words. */
+export const midWordProbe = (text: string) =>
+  only(gramOf(plainOf(text).slice(0, 3)));
+
+export const contractionProbes = (word: string) =>
+  contractionGrams(word).map(only);
 
 /** Whether one gram says all there is to say of this text. */
 export const fitsOneGram = (text: string) => /^[a-z]{1,3}$/.test(text);
 
-const holders = new Int32Array(GRAM_COUNT);
+const scratch = new Int32Array(GRAM_COUNT);
 
-/** Visits each gram of these texts once, with a bit set for each text that has it. */
+/** Visits each gram of a few texts once, with a bit set for each text that has it. */
 export function forEachGram(
   texts: readonly FoldedText[],
   visit: (gram: number, holders: number) => void,
 ): void {
   const grams: number[] = [];
-  function add(gram: number, bits: number) {
-    if (holders[gram] === 0) {
+  texts.forEach(({ text }, place) => addGramsOfThree(grams, text, 1 << place));
+  addEndings(grams, addEndings(grams, 0, LAST_TWO), LAST_ONE);
+  texts.forEach(({ contractions }, place) =>
+    contractions
+      .flatMap(({ letters }) => contractionGrams(letters))
+      .forEach(gram => add(grams, gram, 1 << place)),
+  );
+  for (let at = 0; at < grams.length; at++) {
+    const gram = grams[at]!;
+    visit(gram, scratch[gram]!);
+    scratch[gram] = 0;
+  }
+}
+
+function add(grams: number[], gram: number, holders: number) {
+  const known = scratch[gram]!;
+  if (known === 0) {
+    grams.push(gram);
+  }
+  scratch[gram] = known | holders;
+}
+
+/** This loop runs for every character of the notebook, so it calls no helper. */
+function addGramsOfThree(grams: number[], text: string, holder: number) {
+  const holders = scratch;
+  let gram = START_OF_TEXT;
+  add(grams, gram, holder);
+  for (let at = 0, end = text.length; at < end; at++) {
+    let symbol = text.charCodeAt(at) - 96;
+    if (symbol < 1 || symbol > 26) {
+      if ((gram & LAST_ONE) >> 1 === GAP) {
+        continue;
+      }
+      symbol = GAP;
+    }
+    gram =
+      ((gram & LAST_TWO) << 5) |
+      (symbol << 1) |
+      (gram >> 11 === GAP ? STARTS_A_WORD : 0);
+    const known = holders[gram]!;
+    if (known === 0) {
       grams.push(gram);
     }
-    holders[gram]! |= bits;
+    holders[gram] = known | holder;
   }
+}
 
-  texts.forEach(({ text }, place) => {
-    const bit = 1 << place;
-    let gram = gramOf('   ');
-    // This runs for every character of the notebook, so it calls no helper.
-    for (let at = 0; at < text.length; at++) {
-      const code = text.charCodeAt(at);
-      gram =
-        ((gram & LAST_THREE) >> 10 === GAP ? STARTS_A_WORD : 0) |
-        ((gram & LAST_TWO) << 5) |
-        (code >= 97 && code <= 122 ? code - 96 : GAP);
-      const bits = holders[gram]!;
-      if (bits === 0) {
-        grams.push(gram);
-      }
-      holders[gram] = bits | bit;
-    }
-  });
-
-  // Each shorter gram is the end of one of three characters.
-  for (let at = 0, count = grams.length; at < count; at++) {
-    const gram = grams[at]!;
-    const bits = holders[gram]!;
-    add(gram & LAST_THREE, bits);
-    add(gram & LAST_TWO, bits);
-    add(gram & LAST_ONE, bits);
-    if ((gram & LAST_TWO) >> 5 === GAP) {
-      add((gram & LAST_ONE) | STARTS_A_WORD, bits);
-    } else if ((gram & LAST_THREE) >> 10 === GAP) {
-      add((gram & LAST_TWO) | STARTS_A_WORD, bits);
-    }
+/** Each shorter gram is the end of a longer one. Returns where the new ones begin. */
+function addEndings(grams: number[], from: number, ending: number): number {
+  const end = grams.length;
+  for (let at = from; at < end; at++) {
+    add(grams, grams[at]! & ending, scratch[grams[at]!]!);
   }
-
-  texts.forEach(({ contractions }, place) =>
-    contractions.forEach(({ letters }) => {
-      add(openingGram(letters.slice(0, 2)), 1 << place);
-      add(openingGram(letters), 1 << place);
-      add(HAS_A_CONTRACTION, 1 << place);
-    }),
-  );
-
-  grams.forEach(gram => {
-    visit(gram, holders[gram]!);
-    holders[gram] = 0;
-  });
+  return end;
 }

@@ -1,31 +1,14 @@
-/* eslint-disable no-bitwise */
 import { distance } from 'fastest-levenshtein';
 import type { Work } from '../../utils/work';
-import { countBits } from './bits';
-import type { Fields } from './tableIndex';
 import { foldWord, writtenWords } from './words';
 
 const SHORTEST_WORD = 3;
 const LONGEST_WORD = 30;
 const TEXTS_PER_CHORE = 30;
 const TOKENS_PER_CHORE = 200;
-const WORDS_PER_STEP = 2000;
+const WORDS_PER_STEP = 1000;
 
-export interface KnownWord {
-  folded: string;
-  written: string;
-  uses: number;
-  /** A bit for each letter, which rules out most words before any distance is worked out. */
-  letters: number;
-}
-
-function lettersOf(word: string): number {
-  let letters = 0;
-  for (let at = 0; at < word.length; at++) {
-    letters |= 1 << word.charCodeAt(at) % 30;
-  }
-  return letters;
-}
+type Counts = Map<string, number>;
 
 /** Two neighbours typed in the wrong order are one slip, though they are two edits. */
 const swapsOf = (word: string) =>
@@ -34,54 +17,62 @@ const swapsOf = (word: string) =>
     (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),
   );
 
-/** Every word that the notebook has held since it was opened. Some may be gone from it. */
+/** Counts the slips from a typed word to another, or says more than `most`. */
+function slipCounter(typed: string, most: number) {
+  const swaps = new Set(swapsOf(typed));
+  // Each edit spoils at most one piece, so a near word still holds another.
+  const size = typed.length / (most + 1);
+  const pieces = Array.from({ length: most + 1 }, (_, at) =>
+    typed.slice(at * size, (at + 1) * size),
+  );
+  return (word: string) => {
+    if (swaps.has(word)) {
+      return 1;
+    }
+    return pieces.some(piece => word.includes(piece))
+      ? distance(typed, word)
+      : Infinity;
+  };
+}
+
+/** Every folded word that the notebook has held since it was opened. Some may be gone from it. */
 export function createLexicon() {
-  const unread: Fields[] = [];
-  // Counting what stands between spaces first means that each token is folded only once.
-  const tokens = new Map<string, number>();
+  const unread: string[] = [];
+  // What stands between spaces is counted first, so that each is stripped of punctuation only once.
+  const tokens: Counts = new Map();
+  let counted: [string, number][] = [];
   const byLength = Array.from(
     { length: LONGEST_WORD + 1 },
-    () => new Map<string, KnownWord>(),
+    (): Counts => new Map(),
   );
 
   const countToken = (token: string) =>
     tokens.set(token, (tokens.get(token) ?? 0) + 1);
 
-  function addWord(written: string, uses: number) {
-    const folded = foldWord(written);
-    const words = byLength[folded.length];
-    const known = words?.get(folded);
-    if (!known) {
-      words?.set(folded, { folded, written, uses, letters: lettersOf(folded) });
-      return;
+  function countWords([token, uses]: [string, number]) {
+    for (const word of writtenWords(token).map(foldWord)) {
+      const words = byLength[word.length];
+      words?.set(word, (words.get(word) ?? 0) + uses);
     }
-    if (uses > known.uses) {
-      known.written = written;
-    }
-    known.uses += uses;
   }
 
-  const hasChores = () => unread.length > 0 || tokens.size > 0;
+  const hasChores = () => unread.length + tokens.size + counted.length > 0;
 
   function doChore() {
     if (unread.length > 0) {
-      for (const field of unread.splice(-TEXTS_PER_CHORE).flat()) {
-        field?.split(' ').forEach(countToken);
-      }
-      return;
-    }
-    let left = TOKENS_PER_CHORE;
-    for (const [token, uses] of tokens) {
-      tokens.delete(token);
-      writtenWords(token).forEach(word => addWord(word, uses));
-      if (--left === 0) {
-        return;
-      }
+      unread
+        .splice(-TEXTS_PER_CHORE)
+        .forEach(text => text.split(' ').forEach(countToken));
+    } else if (counted.length > 0) {
+      counted.splice(-TOKENS_PER_CHORE).forEach(countWords);
+    } else {
+      counted = Array.from(tokens);
+      tokens.clear();
     }
   }
 
-  /** The words a slip or two away from a folded one: the nearest first, then the most used. */
-  function* near(typed: string): Work<KnownWord[]> {
+  /** The words a slip or two away: the nearest first, then the most used. */
+  function* near(typed: string): Work<string[]> {
     if (typed.length < SHORTEST_WORD || typed.length > LONGEST_WORD) {
       return [];
     }
@@ -89,25 +80,17 @@ export function createLexicon() {
       yield doChore();
     }
     const most = typed.length > 4 ? 2 : 1;
-    const letters = lettersOf(typed);
-    const swaps = new Set(swapsOf(typed));
-    const found: { word: KnownWord; slips: number }[] = [];
+    const slipsTo = slipCounter(typed, most);
+    const found = [];
     let seen = 0;
     for (const words of byLength.slice(
       typed.length - most,
       typed.length + most + 1,
     )) {
-      for (const word of words.values()) {
-        if (
-          countBits(letters & ~word.letters) <= most &&
-          countBits(word.letters & ~letters) <= most
-        ) {
-          const slips = swaps.has(word.folded)
-            ? 1
-            : distance(typed, word.folded);
-          if (slips > 0 && slips <= most) {
-            found.push({ word, slips });
-          }
+      for (const word of words.keys()) {
+        const slips = slipsTo(word);
+        if (slips <= most && word !== typed) {
+          found.push({ word, slips, uses: words.get(word)! });
         }
         if (++seen % WORDS_PER_STEP === 0) {
           yield;
@@ -115,12 +98,12 @@ export function createLexicon() {
       }
     }
     return found
-      .sort((a, b) => a.slips - b.slips || b.word.uses - a.word.uses)
+      .sort((a, b) => a.slips - b.slips || b.uses - a.uses)
       .map(({ word }) => word);
   }
 
   return {
-    learn: (fields: Fields) => unread.push(fields),
+    learn: (foldedText: string) => unread.push(foldedText),
     near,
     hasChores,
     doChore,

@@ -3,7 +3,7 @@ import { contractionsIn, indexOfWord, needleOf, type Needle } from './words';
 
 /** A flag, or a character with its accents, Hangul endings, skin tone and joined emoji. */
 const SEEN_AS_ONE =
-  /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:[\p{M}\u1160-\u11ff\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d[^])*/gu;
+  /(?:[\u{1f1e6}-\u{1f1ff}]{2}|[^])(?:[\p{M}\u1160-\u11ff\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d[^])*/gu;
 const ELLIPSIS = '…';
 
 /** From `start` up to, but not including, `end`, as `slice` takes them. */

@@ -1,81 +1,107 @@
-/* eslint-disable no-bitwise */
-import type { Block, Entry } from './blocks';
+import type { Block } from './blocks';
 import {
+  contractionProbes,
   fitsOneGram,
-  gramsIn,
-  HAS_A_CONTRACTION,
-  openingGram,
+  midWordProbe,
+  probesFor,
   type FoldedText,
 } from './grams';
-import type { Sieves } from './sieve';
-import { indexOfWord } from './words';
+import { keep, NO_PLACES, union, type Places } from './places';
+import { sift } from './sieve';
+import { indexOfWord, isLetter, type Needle } from './words';
 
-const CONTRACTED = [HAS_A_CONTRACTION];
+/** By then so few texts are left that reading them is quicker. */
+const MOST_PROBES = 8;
 
-/** Of some entries of a block, given as one bit each, those that match. */
-export type Matcher = (block: Block<unknown>, among: number) => number;
+/**
+ * Of some entries of a block, those that match. The sieve alone settles up to
+ * three letters, so the searches with the most results read no text at all.
+ */
+type Matcher = (block: Block<unknown>, among: Places) => Places;
 
-export function keep<T>(
-  { entries }: Block<T>,
-  among: number,
-  passes: (entry: Entry<T>) => boolean,
-): number {
-  let kept = among;
-  for (let left = among; left !== 0; left &= left - 1) {
-    const bit = left & -left;
-    if (!passes(entries[31 - Math.clz32(bit)]!)) {
-      kept ^= bit;
-    }
-  }
-  return kept;
-}
+const matchNothing: Matcher = () => NO_PLACES;
 
-export function phraseMatcher(phrase: string, sieves: Sieves): Matcher {
-  if (phrase === '') {
-    return (_, among) => among;
-  }
-  const { sift, isSureOf } = sieves;
-  const grams = gramsIn(phrase);
+export const isLoneWord = ({ phrase, words }: Needle) => phrase === words[0];
+
+/** `earlier` is a needle that the entries have already passed, so only the new keys are probed. */
+export function phraseMatchers(
+  needle: Needle,
+  earlier?: Needle,
+): Record<'mayHold' | 'mayHoldWithoutItsWords' | 'doHold', Matcher> {
+  const { phrase } = needle;
   const isShort = fitsOneGram(phrase);
-  const holdsPhrase = ({ text }: FoldedText) => text.indexOf(phrase) >= 0;
+  const newKeys = phrase.length - (earlier?.phrase.length ?? 0);
+  const probes = probesFor(phrase, Math.min(newKeys, MOST_PROBES));
+  // Where the phrase starts a word, all its words do, unless an apostrophe joins them to others.
+  const midWord = /^[a-z][^'’]*$/.test(phrase) ? [midWordProbe(phrase)] : [];
+  const isSettled = phrase === '' || (newKeys === 0 && isLoneWord(needle));
+  const holdsPhrase = (entry: FoldedText) => entry.text.includes(phrase);
 
-  return (block, among) => {
-    const { sieve } = block;
-    const candidates = sieve ? sift(sieve, grams, among) : among;
-    return candidates === 0 || (isShort && sieve && isSureOf(sieve, grams[0]!))
-      ? candidates
-      : keep(block, candidates, holdsPhrase);
+  return {
+    mayHold: ({ sieve }, among) => (sieve ? sift(sieve, probes, among) : among),
+    mayHoldWithoutItsWords: ({ sieve }, among) =>
+      sieve ? sift(sieve, midWord, among) : among,
+    doHold: ({ entries, sieve }, candidates) =>
+      isSettled || (sieve && isShort)
+        ? candidates
+        : keep(entries, candidates, holdsPhrase),
   };
 }
 
-export function wordsMatcher(words: string[], sieves: Sieves): Matcher {
-  if (words.length === 0) {
-    return () => 0;
+export function contractionMatcher(word: string): Matcher {
+  if (word.length < 2) {
+    return matchNothing;
   }
-  const { sift, isSureOf } = sieves;
-  const openings = words.map(openingGram);
-  const insides = words.flatMap(word =>
-    word.length > 3 ? gramsIn(word.slice(1)) : [],
+  const probes = contractionProbes(word);
+  const holdsWord = ({ contractions }: FoldedText) =>
+    contractions.some(({ letters }) => letters.startsWith(word));
+  return ({ entries, sieve }, among) =>
+    keep(entries, sieve ? sift(sieve, probes, among) : among, holdsWord);
+}
+
+function wordMatcher(word: string, typedBefore: string): Matcher {
+  const isShort = fitsOneGram(word);
+  const gap = isLetter(word.charCodeAt(0)) ? ' ' : '';
+  const probed = Math.max(
+    3,
+    word.startsWith(typedBefore) ? typedBefore.length : 0,
   );
-  const checks = words.map(word => ({
-    isShort: fitsOneGram(word),
-    holdsWord: ({ text, contractions }: FoldedText) =>
-      indexOfWord(text, word) >= 0 ||
-      contractions.some(({ letters }) => letters.startsWith(word)),
-  }));
+  const probes = [
+    ...probesFor(gap + word.slice(0, 3), 1),
+    ...probesFor(word, Math.min(word.length - probed, MOST_PROBES)),
+  ];
+  const withContraction = contractionMatcher(word);
+  const holdsWord = (entry: FoldedText) => indexOfWord(entry.text, word) >= 0;
 
   return (block, among) => {
-    const { sieve } = block;
-    let left = sieve ? sift(sieve, openings, among) : among;
-    if (sieve && left !== 0 && insides.length > 0) {
-      // An apostrophe breaks up the grams inside a word.
-      left = sift(sieve, insides, left) | sift(sieve, CONTRACTED, left);
-    }
-    for (let at = 0; left !== 0 && at < checks.length; at++) {
-      const { isShort, holdsWord } = checks[at]!;
-      if (!(isShort && sieve && isSureOf(sieve, openings[at]!))) {
-        left = keep(block, left, holdsWord);
-      }
+    const { entries, sieve } = block;
+    const candidates = sieve ? sift(sieve, probes, among) : among;
+    return union(
+      sieve && isShort ? candidates : keep(entries, candidates, holdsWord),
+      withContraction(block, among),
+    );
+  };
+}
+
+export function wordsMatcher({ words }: Needle, earlier?: Needle): Matcher {
+  if (words.length === 0) {
+    return matchNothing;
+  }
+  // A lone word was found inside other words too, so it is not settled yet.
+  const settled = new Set(earlier && !isLoneWord(earlier) ? earlier.words : []);
+  const matchers = words
+    .filter(word => !settled.has(word))
+    // Short words cost no reading, and leave less of it for the long ones.
+    .sort(
+      (a, b) =>
+        Math.min(a.length, 4) - Math.min(b.length, 4) || b.length - a.length,
+    )
+    .map(word => wordMatcher(word, earlier?.words.at(-1) ?? ''));
+
+  return (block, among) => {
+    let left = among;
+    for (let at = 0; left.length > 0 && at < matchers.length; at++) {
+      left = matchers[at]!(block, left);
     }
     return left;
   };

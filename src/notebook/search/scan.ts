@@ -1,13 +1,25 @@
-/* eslint-disable no-bitwise */
 import type { Work } from '../../utils/work';
-import { countBits } from './bits';
-import type { Block, Entry } from './blocks';
-import { keep, phraseMatcher, wordsMatcher } from './matchers';
+import type { Block } from './blocks';
+import {
+  contractionMatcher,
+  isLoneWord,
+  phraseMatchers,
+  wordsMatcher,
+} from './matchers';
+import {
+  allPlaces,
+  countPlaces,
+  except,
+  fillPage,
+  keep,
+  NO_PLACES,
+  union,
+  type Places,
+} from './places';
 import type { Group } from './query';
-import { TEXTS_PER_SIEVE, type Sieves } from './sieve';
-import type { Needle } from './words';
+import { narrows, type Needle } from './words';
 
-const ENTRIES_PER_STEP = 2000;
+const SIEVED_BLOCKS_PER_STEP = 16;
 
 export interface Scan<T> {
   needle: Needle;
@@ -15,61 +27,93 @@ export interface Scan<T> {
   accepts?: (row: T) => boolean;
 }
 
+/** The entries of a block that are not ruled out, whatever the filters. */
+interface Left {
+  forPhrase: Places;
+  forWords: Places;
+}
+
+/** Where a search ended, so that the next key starts from there. */
+export interface Trail {
+  needle: Needle;
+  left: Left[];
+}
+
+function allOf({ entries }: Block<unknown>): Left {
+  const all = allPlaces(entries.length);
+  return { forPhrase: all, forWords: all };
+}
+
+const isExhausted = ({ forPhrase, forWords }: Left) =>
+  forPhrase.length + forWords.length === 0;
+
 /** The rows that hold the phrase, then those that hold its words apart. */
 export function* scan<T>(
   blocks: readonly Block<T>[],
-  sieves: Sieves,
   { needle, limit, accepts }: Scan<T>,
-): Work<Group<T>> {
-  const withPhrase = phraseMatcher(needle.phrase, sieves);
-  const withWords = wordsMatcher(needle.words, sieves);
-  const isAccepted = accepts && (({ row }: Entry<T>) => accepts(row));
-  const isOneWord = needle.words.length < 2;
+  last: Trail | undefined,
+): Work<{ group: Group<T>; trail: Trail }> {
+  const earlier = last && narrows(needle, last.needle) ? last : undefined;
+  if (earlier?.left.every(isExhausted)) {
+    return { group: { rows: [], total: 0 }, trail: earlier };
+  }
+  const { mayHold, mayHoldWithoutItsWords, doHold } = phraseMatchers(
+    needle,
+    earlier?.needle,
+  );
+  const withWords = isLoneWord(needle)
+    ? contractionMatcher(needle.phrase)
+    : wordsMatcher(needle, earlier?.needle);
   const together: T[] = [];
   const apart: T[] = [];
   let total = 0;
 
-  function collect(rows: T[], { entries }: Block<T>, found: number) {
-    for (let at = 0; found >> at !== 0 && rows.length < limit; at++) {
-      if ((found >> at) & 1) {
-        rows.push(entries[at]!.row);
-      }
+  function gather(page: T[], { entries }: Block<T>, matched: Places) {
+    if (matched.length === 0) {
+      return;
     }
+    const found = accepts
+      ? keep(entries, matched, ({ row }) => accepts(row))
+      : matched;
+    total += countPlaces(found);
+    fillPage(page, limit, entries, found);
   }
 
-  function visit(block: Block<T>) {
-    const all = (1 << block.entries.length) - 1;
-    const among = isAccepted ? keep(block, all, isAccepted) : all;
+  function matchLoneWord(block: Block<T>, { forPhrase, forWords }: Left): Left {
+    const whole = doHold(block, mayHold(block, forPhrase));
+    const contracted = except(withWords(block, forWords), whole);
+    gather(together, block, whole);
+    gather(apart, block, contracted);
+    return { forPhrase: whole, forWords: union(whole, contracted) };
+  }
+
+  function matchWords(block: Block<T>, { forPhrase, forWords }: Left): Left {
+    const words = withWords(block, forWords);
+    const candidates = mayHold(block, forPhrase);
+    const others = except(candidates, words);
+    // Once the page is full, a text with all the words counts without being read.
     const isFull = together.length >= limit;
-    // With only the count left to find, the test that passes more goes first.
-    const wordsFirst = isFull && !isOneWord;
-    const first = (wordsFirst ? withWords : withPhrase)(block, among);
-    const second = (wordsFirst ? withPhrase : withWords)(block, among ^ first);
-    if ((first | second) !== 0) {
-      total += countBits(first | second);
-      if (!isFull) {
-        collect(together, block, first);
-        collect(apart, block, second);
-      }
-    }
+    const whole = doHold(
+      block,
+      union(
+        mayHoldWithoutItsWords(block, others),
+        isFull ? NO_PLACES : except(candidates, others),
+      ),
+    );
+    gather(together, block, whole);
+    gather(apart, block, isFull ? words : except(words, whole));
+    return { forPhrase: isFull ? candidates : whole, forWords: words };
   }
 
-  let visited = 0;
-  for (let at = 0; at < blocks.length; at++) {
-    const block = blocks[at]!;
-    const { entries, sieve } = block;
-    if (sieve) {
-      visit(block);
-    } else {
-      for (let from = 0; from < entries.length; from += TEXTS_PER_SIEVE) {
-        visit({ entries: entries.slice(from, from + TEXTS_PER_SIEVE), sieve });
-      }
-    }
-    visited += entries.length;
-    if (visited >= ENTRIES_PER_STEP) {
-      visited = 0;
+  const match = isLoneWord(needle) ? matchLoneWord : matchWords;
+  const left: Left[] = [];
+  for (const block of blocks) {
+    const among = earlier?.left[left.length] ?? allOf(block);
+    left.push(isExhausted(among) ? among : match(block, among));
+    if (!block.sieve || left.length % SIEVED_BLOCKS_PER_STEP === 0) {
       yield;
     }
   }
-  return { rows: together.concat(apart).slice(0, limit), total };
+  const rows = together.concat(apart).slice(0, limit);
+  return { group: { rows, total }, trail: { needle, left } };
 }

@@ -3,7 +3,6 @@ import type { Work } from '../../utils/work';
 import type { Notebook } from '../notebook';
 import { createLexicon } from './lexicon';
 import {
-  countResults,
   hasFilters,
   quoteFilter,
   RESULTS_PER_PAGE,
@@ -63,8 +62,17 @@ export function createSearchIndex() {
     suggest: (query: SearchQuery) =>
       respell(query.text ?? '', {
         near: lexicon.near,
-        *finds(text) {
-          return countResults(yield* find({ ...query, text, limit: 0 })) > 0;
+        *textsFound(text) {
+          const found = yield* find({
+            ...query,
+            text,
+            limit: RESULTS_PER_PAGE,
+          });
+          return [
+            ...quotes.textsOf(found.quotes),
+            ...books.textsOf(found.books),
+            ...characters.textsOf(found.characters),
+          ];
         },
       }),
 

@@ -1,57 +1,77 @@
 /* eslint-disable no-bitwise */
-import { countBits } from './bits';
-import { forEachGram, GRAM_COUNT, type FoldedText } from './grams';
+import type { Work } from '../../utils/work';
+import { countLeading } from './countLeading';
+import { forEachGram, type FoldedText, type Probe } from './grams';
+import { CHUNK_SIZE, NO_PLACES, type Places } from './places';
 
-/** One bit for each text, in an integer small enough that no engine allocates it. */
-export const TEXTS_PER_SIEVE = 30;
+const EMPTY_CHUNKS = Array.from({ length: 33 }, () => 0);
 
-const SHARED_CELLS = 761;
-const MOST_CELLS = 2048;
-const HOLDERS_OF_A_COMMON_GRAM = 9;
+/** For a list of texts, exactly which of them have each gram. */
+export interface Sieve {
+  /** In ascending order. */
+  grams: Uint16Array;
+  /** Where each gram's holders begin. */
+  starts: Uint32Array;
+  /** Only the chunks that are not empty: their bits, then their number in the low five. */
+  holders: Int32Array;
+}
 
-/** For a few texts, which of them may have each gram. */
-export type Sieve = Int32Array;
-
-export type Sieves = ReturnType<typeof createSieves>;
-
-/**
- * Rare grams share cells, so what passes for them is only a candidate. A gram
- * that proves common gets its own cell in every sieve made from then on: the
- * searches with the most results are then counted without reading any text.
- */
-export function createSieves() {
-  const ownCells = new Uint16Array(GRAM_COUNT).fill(MOST_CELLS);
-  let cellCount = SHARED_CELLS;
-
-  return {
-    make(texts: readonly FoldedText[]): Sieve {
-      const sieve = new Int32Array(MOST_CELLS);
-      forEachGram(texts, (gram, holders) => {
-        let own = ownCells[gram]!;
-        if (
-          own === MOST_CELLS &&
-          cellCount < MOST_CELLS &&
-          countBits(holders) >= HOLDERS_OF_A_COMMON_GRAM
-        ) {
-          own = ownCells[gram] = cellCount++;
-        }
-        sieve[own < cellCount ? own : gram % SHARED_CELLS]! |= holders;
-      });
-      return sieve.slice(0, cellCount);
-    },
-
-    /** Those among these texts that may have all the grams. */
-    sift(sieve: Sieve, grams: readonly number[], among: number): number {
-      const size = sieve.length;
-      let passed = among;
-      for (let at = 0; passed !== 0 && at < grams.length; at++) {
-        const gram = grams[at]!;
-        const own = ownCells[gram]!;
-        passed &= sieve[own < size ? own : gram % SHARED_CELLS]!;
+export function* makeSieve(texts: readonly FoldedText[]): Work<Sieve> {
+  const chunksOf = new Map<number, number[]>();
+  let size = 0;
+  for (let chunk = 0; chunk * CHUNK_SIZE < texts.length; chunk++) {
+    const from = chunk * CHUNK_SIZE;
+    forEachGram(texts.slice(from, from + CHUNK_SIZE), (gram, bits) => {
+      const packed = (bits << 5) | chunk;
+      if (!chunksOf.get(gram)?.push(packed)) {
+        chunksOf.set(gram, [packed]);
       }
-      return passed;
-    },
+      size++;
+    });
+    yield;
+  }
+  const grams = Uint16Array.from(chunksOf.keys()).sort();
+  const starts = new Uint32Array(grams.length + 1);
+  const holders = new Int32Array(size);
+  grams.forEach((gram, at) => {
+    const chunks = chunksOf.get(gram)!;
+    holders.set(chunks, starts[at]);
+    starts[at + 1] = starts[at]! + chunks.length;
+  });
+  return { grams, starts, holders };
+}
 
-    isSureOf: (sieve: Sieve, gram: number) => ownCells[gram]! < sieve.length,
-  };
+function siftOne(
+  { grams, starts, holders }: Sieve,
+  { from, to }: Probe,
+  among: Places,
+): Places {
+  const first = countLeading(grams.length, at => grams[at]! < from);
+  let last = first;
+  while (last < grams.length && grams[last]! <= to) {
+    last++;
+  }
+  const passed = EMPTY_CHUNKS.slice(0, among.length);
+  let any = 0;
+  for (let at = starts[first]!, end = starts[last]!; at < end; at++) {
+    const packed = holders[at]!;
+    const bits = (packed >>> 5) & among[packed & 31]!;
+    if (bits) {
+      any = passed[packed & 31]! |= bits;
+    }
+  }
+  return any ? passed : NO_PLACES;
+}
+
+/** Those among these texts that pass all the probes. */
+export function sift(
+  sieve: Sieve,
+  probes: readonly Probe[],
+  among: Places,
+): Places {
+  let left = among;
+  for (let at = 0; left !== NO_PLACES && at < probes.length; at++) {
+    left = siftOne(sieve, probes[at]!, left);
+  }
+  return left;
 }

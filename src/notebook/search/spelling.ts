@@ -1,5 +1,4 @@
 import type { Work } from '../../utils/work';
-import type { KnownWord } from './lexicon';
 import { foldWord, writtenWords } from './words';
 
 /** A longer search was pasted, not mistyped. */
@@ -7,30 +6,54 @@ const MOST_WORDS = 12;
 const TRIES_PER_WORD = 12;
 
 interface Speller {
-  near(folded: string): Work<KnownWord[]>;
-  finds(text: string): Work<boolean>;
+  near(folded: string): Work<string[]>;
+  /** The text of each of a search's first results. */
+  textsFound(typed: string): Work<string[]>;
 }
 
-/** The words with each suspect replaced by one that is found beside the others. */
+/** A folded word as these texts write it, with its accents. */
+function asWritten(folded: string, texts: string[]): string {
+  for (const text of texts) {
+    const written = writtenWords(text).find(word => foldWord(word) === folded);
+    if (written) {
+      return written;
+    }
+  }
+  return folded;
+}
+
+function* nearestBeside(
+  trusted: string[],
+  suspect: string,
+  { near, textsFound }: Speller,
+): Work<string | undefined> {
+  const candidates = yield* near(foldWord(suspect));
+  for (const candidate of candidates.slice(0, TRIES_PER_WORD)) {
+    const texts = yield* textsFound([candidate, ...trusted].join(' '));
+    if (texts.length > 0) {
+      const written = asWritten(candidate, texts);
+      return suspect === suspect.toLowerCase()
+        ? written.toLowerCase()
+        : written;
+    }
+  }
+  return undefined;
+}
+
 function* replaceSuspects(
   words: string[],
   suspects: string[],
-  { near, finds }: Speller,
+  speller: Speller,
 ): Work<string | undefined> {
   const trusted = words.filter(word => !suspects.includes(word));
   const replacements = new Map<string, string>();
   for (const suspect of suspects) {
-    const candidates = yield* near(foldWord(suspect));
-    for (const { written } of candidates.slice(0, TRIES_PER_WORD)) {
-      if (yield* finds([written, ...trusted].join(' '))) {
-        replacements.set(suspect, written);
-        trusted.push(written);
-        break;
-      }
-    }
-    if (!replacements.has(suspect)) {
+    const replacement = yield* nearestBeside(trusted, suspect, speller);
+    if (!replacement) {
       return undefined;
     }
+    replacements.set(suspect, replacement);
+    trusted.push(replacement);
   }
   return words.map(word => replacements.get(word) ?? word).join(' ');
 }
@@ -41,12 +64,15 @@ export function* respell(
   speller: Speller,
 ): Work<string | undefined> {
   const words = writtenWords(typed);
-  if (words.length > MOST_WORDS || (yield* speller.finds(typed))) {
+  if (
+    words.length > MOST_WORDS ||
+    (yield* speller.textsFound(typed)).length > 0
+  ) {
     return undefined;
   }
   const unknown = [];
   for (const word of words) {
-    if (!(yield* speller.finds(word))) {
+    if ((yield* speller.textsFound(word)).length === 0) {
       unknown.push(word);
     }
   }

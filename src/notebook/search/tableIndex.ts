@@ -2,15 +2,14 @@ import { fold } from '../../utils/fold';
 import type { Work } from '../../utils/work';
 import { Table } from '../table';
 import { createBlocks, type Findable } from './blocks';
-import { scan, type Scan } from './scan';
-import { createSieves } from './sieve';
-import { contractionsIn } from './words';
+import type { Group } from './query';
+import { scan, type Scan, type Trail } from './scan';
 
 /** Folding makes a plain space of this one, so no search can match across it. */
 const BETWEEN_FIELDS = '\u00a0';
 const ROWS_PER_STEP = 50;
 
-export type Fields = readonly (string | undefined)[];
+type Fields = readonly (string | undefined)[];
 
 const foldFields = (fields: Fields) =>
   fields
@@ -21,11 +20,11 @@ const foldFields = (fields: Fields) =>
 /** Finds the rows of one table by the text of some of their fields. */
 export function createTableIndex<T extends Findable>(
   fieldsOf: (row: T) => Fields,
-  onNewText: (fields: Fields) => void,
+  onNewText: (folded: string) => void,
 ) {
-  const sieves = createSieves();
-  const blocks = createBlocks<T>(sieves);
+  const blocks = createBlocks<T>();
   let indexed = Table.of<T>();
+  let lastTrail: Trail | undefined;
 
   function isIndexedAlike(before: T, after: T) {
     const was = fieldsOf(before);
@@ -42,14 +41,14 @@ export function createTableIndex<T extends Findable>(
       blocks.entryOf(before).row = after;
       return;
     }
+    lastTrail = undefined;
     if (before) {
       blocks.remove(before);
     }
     if (after) {
-      const fields = fieldsOf(after);
-      const text = foldFields(fields);
-      blocks.add({ row: after, text, contractions: contractionsIn(text) });
-      onNewText(fields);
+      const text = foldFields(fieldsOf(after));
+      blocks.add(after, text);
+      onNewText(text);
     }
   }
 
@@ -69,8 +68,14 @@ export function createTableIndex<T extends Findable>(
       }
     },
 
-    find: (wanted: Scan<T>) => scan(blocks.all, sieves, wanted),
+    *find(wanted: Scan<T>): Work<Group<T>> {
+      const { group, trail } = yield* scan(blocks.all, wanted, lastTrail);
+      lastTrail = trail;
+      return group;
+    },
+
+    textsOf: ({ rows }: Group<T>) => rows.map(row => fieldsOf(row).join(' ')),
     hasChores: blocks.lacksSieves,
-    doChore: blocks.sieveNext,
+    doChore: blocks.workOnSieve,
   };
 }

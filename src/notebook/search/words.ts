@@ -4,7 +4,7 @@ import { fold } from '../../utils/fold';
 const WORD = /(?:[^\s\p{P}`]|['’](?=\p{L})(?<=\p{L}.))+/gu;
 const JOINING_APOSTROPHES = /([a-z])['’](?=[a-z])/g;
 const APOSTROPHE = /['’]/;
-const CONTRACTED_ENDING = /['’][a-z]+(?:['’][a-z]+)*/g;
+const CONTRACTED_ENDING = /['’](?<=[a-z].)[a-z]+(?:['’][a-z]+)*/g;
 const NONE: readonly never[] = [];
 
 /** What the reader typed, folded. */
@@ -26,18 +26,24 @@ export const isLetter = (code: number) => code >= 97 && code <= 122;
 /** As they are written, without the punctuation around them. */
 export const writtenWords = (text: string): string[] => text.match(WORD) ?? [];
 
-export function needleOf(typed: string): Needle {
-  const phrase = fold(typed).trim();
-  const words = writtenWords(phrase.replace(JOINING_APOSTROPHES, '$1'));
-  return {
-    phrase,
-    words: unique(words.flatMap(word => word.split(APOSTROPHE))),
-  };
-}
-
 /** A written word as a needle holds it. */
 export const foldWord = (word: string) =>
   fold(word).replace(JOINING_APOSTROPHES, '$1');
+
+/** Contractions are of Latin letters, so they are cut from whatever else they touch. */
+const partsOf = (word: string) =>
+  APOSTROPHE.test(word) ? foldWord(word).match(/[a-z]+|[^a-z'’]+/g)! : word;
+
+export function needleOf(typed: string): Needle {
+  const phrase = fold(typed).trim();
+  return { phrase, words: unique(writtenWords(phrase).flatMap(partsOf)) };
+}
+
+/** Whether this needle can only match what the earlier one did, as when one more key is typed. */
+export const narrows = ({ phrase, words }: Needle, earlier: Needle) =>
+  phrase.startsWith(earlier.phrase) &&
+  earlier.words.length > 0 &&
+  earlier.words.every(start => words.some(word => word.startsWith(start)));
 
 /**
  * Where a word of the folded text starts with this one, or -1. Other scripts
