@@ -4,7 +4,9 @@ import {
   type Id,
   type Language,
 } from '../types/model';
+import { unique, without } from '../utils/arrays';
 import { fold } from '../utils/fold';
+import { createTextFilter } from '../utils/textFilter';
 import { charactersOfBook } from './lookups';
 import type { Notebook } from './notebook';
 import { byName } from './order';
@@ -44,6 +46,29 @@ export const inCastOrder = (
     (a, b) => CHARACTER_ROLES.indexOf(a.role) - CHARACTER_ROLES.indexOf(b.role),
   );
 
+export const filterCharacters = createTextFilter(namesOf);
+
+/** The book's own characters, then the rest of its series'. */
+const castAround = (notebook: Notebook, bookId: Id | undefined) =>
+  unique([
+    ...castOfBook(notebook, bookId),
+    ...castOfSeries(notebook, notebook.books.get(bookId)?.seriesName),
+  ]);
+
+/** Everyone else, starting with those of the character's own book or series. */
+export const likelyDuplicatesFirst = (
+  notebook: Notebook,
+  character: Character,
+  language: Language,
+) =>
+  without(
+    unique([
+      ...byName(castAround(notebook, character.bookIds[0]), language),
+      ...byName(notebook.characters.all(), language),
+    ]),
+    character,
+  );
+
 /** Whoever already goes by this name in the book, or else elsewhere in its series. */
 export function namesakeInSeries(
   notebook: Notebook,
@@ -51,10 +76,9 @@ export function namesakeInSeries(
   name: string,
 ) {
   const wanted = fold(name.trim());
-  return [
-    ...castOfBook(notebook, bookId),
-    ...castOfSeries(notebook, notebook.books.get(bookId)?.seriesName),
-  ].find(character => namesOf(character).some(known => fold(known) === wanted));
+  return castAround(notebook, bookId).find(character =>
+    namesOf(character).some(known => fold(known) === wanted),
+  );
 }
 
 /** Those whom the text calls by a whole name, or by a capitalised part of one that no one else has. */

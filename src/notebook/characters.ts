@@ -69,7 +69,22 @@ export const saveCharacter: Rule<CharacterInput> = (
   };
 };
 
-/** The kept character gains the duplicate's quotes, books, notes and names. */
+/** One character with the books, notes and names of both. */
+export const combined = (
+  kept: CharacterInput,
+  duplicate: CharacterInput,
+): CharacterInput => ({
+  ...kept,
+  otherNames: [
+    ...(kept.otherNames ?? []),
+    duplicate.name,
+    ...(duplicate.otherNames ?? []),
+  ],
+  role: kept.role === 'other' ? duplicate.role : kept.role,
+  notes: unique([kept.notes, duplicate.notes]).join('\n\n'),
+  bookIds: [...kept.bookIds, ...duplicate.bookIds],
+});
+
 export const mergeCharacters: Rule<{ duplicateId: Id; keptId: Id }> = (
   notebook,
   { duplicateId, keptId },
@@ -80,17 +95,7 @@ export const mergeCharacters: Rule<{ duplicateId: Id; keptId: Id }> = (
   if (kept === duplicate) {
     return {};
   }
-  const fields = checkedCharacter(notebook, {
-    ...kept,
-    otherNames: [
-      ...(kept.otherNames ?? []),
-      duplicate.name,
-      ...(duplicate.otherNames ?? []),
-    ],
-    role: kept.role === 'other' ? duplicate.role : kept.role,
-    notes: unique([kept.notes, duplicate.notes]).join('\n\n'),
-    bookIds: [...kept.bookIds, ...duplicate.bookIds],
-  });
+  const fields = checkedCharacter(notebook, combined(kept, duplicate));
   const quotes = quotesOfCharacter(notebook, duplicateId).map(quote =>
     edited(
       quote,

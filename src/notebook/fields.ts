@@ -27,3 +27,7 @@ export function checkedText(field: TextField, typed = ''): string {
 /** A field left blank is absent, never an empty string. */
 export const optionalText = (field: TextField, typed?: string) =>
   checkedText(field, typed) || undefined;
+
+/** For a field that gathers names one at a time, and so may be left empty. */
+export const problemUnlessBlank = (field: TextField) => (typed: string) =>
+  typed.trim() ? textProblem(field, typed) : undefined;

@@ -1,5 +1,5 @@
 import type { Id, Quote } from '../types/model';
-import { groupBy, idsOf, unique } from '../utils/arrays';
+import { groupBy, idsOf, sameItems, unique } from '../utils/arrays';
 import { nameKey } from '../utils/fold';
 import type { Work } from '../utils/work';
 import { applyChange, changeBetween, type Change } from './change';
@@ -38,7 +38,7 @@ export function* mend(
       ...quotedIn,
     ]);
     if (
-      !sameIds(bookIds, character.bookIds) ||
+      !sameItems(bookIds, character.bookIds) ||
       !shareOneSeries(current, bookIds)
     ) {
       current = applyChange(
@@ -65,9 +65,6 @@ export function* mendedChange(
 
 const presentIds = (table: Table<Row>, ids: readonly Id[]) =>
   (ids.length > 1 ? unique(ids) : ids).filter(id => table.has(id));
-
-const sameIds = (a: readonly Id[], b: readonly Id[]) =>
-  a.length === b.length && a.every((id, index) => id === b[index]);
 
 function suspectQuotes(notebook: Notebook, sound: Notebook): Quote[] {
   const { quotes, books, characters, tags } = changeBetween(sound, notebook);
@@ -111,8 +108,8 @@ function* mendQuotes(
     const characterIds = presentIds(notebook.characters, quote.characterIds);
     if (
       bookId !== quote.bookId ||
-      !sameIds(tagIds, quote.tagIds) ||
-      !sameIds(characterIds, quote.characterIds)
+      !sameItems(tagIds, quote.tagIds) ||
+      !sameItems(characterIds, quote.characterIds)
     ) {
       put.push({ ...quote, bookId, tagIds, characterIds });
     }
@@ -132,7 +129,7 @@ function dropLooseEnds(notebook: Notebook): Change {
     lists: {
       put: lists.all().flatMap(list => {
         const bookIds = presentIds(books, list.bookIds);
-        return sameIds(bookIds, list.bookIds) ? [] : { ...list, bookIds };
+        return sameItems(bookIds, list.bookIds) ? [] : { ...list, bookIds };
       }),
     },
     dailyQuotes: {

@@ -1,4 +1,12 @@
-import type { Book, Id, Instant, Language, Quote } from '../types/model';
+import {
+  QUOTE_KINDS,
+  type Book,
+  type Id,
+  type Instant,
+  type Language,
+  type Quote,
+  type QuoteKind,
+} from '../types/model';
 import type { BookOrder } from '../types/settings';
 import { groupBy } from '../utils/arrays';
 import { alphabetical } from '../utils/collate';
@@ -42,9 +50,20 @@ export function inPageOrder(quotes: readonly Quote[]): Quote[] {
     .map(({ quote }) => quote);
 }
 
+/** Each kind that has quotes, followed by them in the order given. */
+export function groupedByKind(
+  quotes: readonly Quote[],
+): (Quote | { kind: QuoteKind; count: number })[] {
+  const groups = groupBy(quotes, quote => quote.kind);
+  return QUOTE_KINDS.flatMap(kind => {
+    const group = groups.get(kind);
+    return group ? [{ kind, count: group.length }, ...group] : [];
+  });
+}
+
 /** Volume by volume, and page by page. Quotes with no book come last. */
 export function inReadingOrder(
-  notebook: Notebook,
+  notebook: Pick<Notebook, 'books'>,
   quotes: readonly Quote[],
 ): Quote[] {
   const byBook = groupBy(quotes, quote => quote.bookId ?? '');

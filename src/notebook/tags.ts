@@ -2,12 +2,22 @@ import type { Id, Quote, Tag } from '../types/model';
 import { idsOf, replaced, uniqueBy } from '../utils/arrays';
 import { nameKey } from '../utils/fold';
 import { Refusal } from '../utils/refusal';
+import { createTextFilter } from '../utils/textFilter';
 import type { Rule } from './change';
 import { edited, existing } from './edit';
 import { checkedText } from './fields';
 import { countQuotesWithTag, quotesWithTag, tagNamed } from './lookups';
 import type { Notebook, RuleContext } from './notebook';
 import { repointTrash } from './trash/entries';
+
+export const filterTags = createTextFilter<Tag>(tag => [tag.name]);
+
+export const tagsByUse = (notebook: Notebook): Tag[] =>
+  notebook.tags
+    .all()
+    .map(tag => ({ tag, uses: countQuotesWithTag(notebook, tag.id) }))
+    .sort((a, b) => b.uses - a.uses || (a.tag.name < b.tag.name ? -1 : 1))
+    .map(({ tag }) => tag);
 
 /** The tags of these names, with new ones for names that the notebook lacks. */
 export function tagsForNames(

@@ -32,3 +32,6 @@ export const uniqueBy = <T>(
 
 export const idsOf = (rows: readonly { id: string }[]) =>
   rows.map(row => row.id);
+
+export const sameItems = <T>(a: readonly T[], b: readonly T[]) =>
+  a.length === b.length && a.every((item, index) => item === b[index]);

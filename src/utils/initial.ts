@@ -1,0 +1,2 @@
+export const initialOf = (name: string) =>
+  /[\p{L}\p{N}]/u.exec(name)?.[0].toUpperCase();
