@@ -20,7 +20,7 @@ import {
 } from '../notebook/quotes';
 import { renameSeries } from '../notebook/series';
 import { mergeTags, renameTag } from '../notebook/tags';
-import { eraseExpiredTrash, eraseFromTrash } from '../notebook/trash/entries';
+import { eraseFromTrash } from '../notebook/trash/entries';
 import { restoreFromTrash } from '../notebook/trash/restore';
 import { undo } from '../notebook/undo';
 import { runInSlices, type WorkOptions } from '../utils/work';
@@ -66,7 +66,6 @@ export function createActions(store: Store) {
     reorderList: action(reorderList),
     removeList: action(removeList),
     eraseFromTrash: action(eraseFromTrash),
-    eraseExpiredTrash: action(eraseExpiredTrash),
     restoreFromTrash: slowAction(restoreFromTrash),
     undo: slowAction(undo),
   };

@@ -29,17 +29,20 @@ export async function openSettings({
 }: Pick<Platform, 'keyValues' | 'deviceLanguages'>): Promise<SettingsStore> {
   const defaults = defaultSettings(deviceLanguages);
   // Only the reader's own choices are stored, so the language follows the device until one is chosen.
-  let chosen = parseChoices(await keyValues.getItem(STORAGE_KEY));
-  const state = createObservable<Settings>({ ...defaults, ...chosen });
+  const readChoices = async () =>
+    parseChoices(await keyValues.getItem(STORAGE_KEY));
+  const state = createObservable<Settings>({
+    ...defaults,
+    ...(await readChoices().catch(() => ({}))),
+  });
   const enqueue = createQueue();
   return {
     get: state.get,
     subscribe: state.subscribe,
     update: changes =>
       enqueue(async () => {
-        const next = { ...chosen, ...changes };
-        await keyValues.setItem(STORAGE_KEY, JSON.stringify(next));
-        chosen = next;
+        const chosen = { ...(await readChoices()), ...changes };
+        await keyValues.setItem(STORAGE_KEY, JSON.stringify(chosen));
         state.set({ ...defaults, ...chosen });
       }),
   };

@@ -1,4 +1,11 @@
 export const common = {
+  recovered: 'Your notebook needed a repair',
+  notOpened: 'Your notebook couldn’t be opened',
+  stop: 'Stop',
+  saving: 'Saving…',
+  failed: 'That couldn’t be done',
+  rename: 'Rename',
+  recoverable: 'You can bring it back from Recently deleted for 30 days.',
   appName: 'Frasario',
   save: 'Save',
   cancel: 'Cancel',

@@ -1,1 +1,17 @@
-export const selection = {};
+export const selection = {
+  start: 'Select quotes',
+  stop: 'Stop selecting',
+  all: 'Select all',
+  count_one: '{{count, number}} selected',
+  count_other: '{{count, number}} selected',
+  tag: 'Tag',
+  kind: 'Set kind',
+  move: 'Move',
+  addTags: 'Add tags',
+  tagged_one: '{{count, number}} quote tagged',
+  tagged_other: '{{count, number}} quotes tagged',
+  changed_one: '{{count, number}} quote changed',
+  changed_other: '{{count, number}} quotes changed',
+  moved_one: '{{count, number}} quote moved',
+  moved_other: '{{count, number}} quotes moved',
+};

@@ -1,1 +1,55 @@
-export const books = {};
+export const books = {
+  title: 'Libro',
+  new: 'Nuevo libro',
+  edit: 'Editar libro',
+  create: 'Crear libro',
+  choose: 'Elige un libro',
+  saved: 'Libro guardado',
+  fields: {
+    title: 'Título',
+    author: 'Autor',
+    seriesName: 'Serie',
+    seriesNumber: 'Número en la serie',
+    genre: 'Género',
+    rating: 'Valoración',
+    review: 'Reseña',
+    synopsis: 'Sinopsis',
+  },
+  stars_one: '{{count, number}} estrella',
+  stars_other: '{{count, number}} estrellas',
+  volume: 'Libro {{number, number}}',
+  readMore: 'Leer más',
+  readLess: 'Mostrar menos',
+  quoteOrder: 'Orden de las citas',
+  byKind: 'Por tipo',
+  byPage: 'Por página',
+  noQuotes: {
+    title: 'Aquí aún no hay citas',
+    message: 'Toca + para guardar la primera.',
+  },
+  addToList: 'Añadir a una lista',
+  skipDaily: 'Excluir de la cita del día',
+  includeDaily: 'Incluir en la cita del día',
+  skipped: 'Fuera de la cita del día',
+  delete: {
+    title: '¿Eliminar «{{title}}»?',
+    message_one:
+      'Tiene {{count, number}} cita. Puedes conservarla «sin libro» o eliminarla también.',
+    message_other:
+      'Tiene {{count, number}} citas. Puedes conservarlas «sin libro» o eliminarlas también.',
+    keep: 'Eliminar solo el libro',
+    all: 'Eliminar libro y citas',
+    done: 'Libro eliminado',
+  },
+  leavingSeries: {
+    title: '¿Sacar este libro de su serie?',
+    message:
+      'Tendrá su propia copia de los personajes que comparte ({{names}}), y sus citas pasarán a esas copias.',
+    confirm: 'Sacar de la serie',
+  },
+  series: {
+    rename: 'Cambiar el nombre de la serie',
+    cast: 'Personajes',
+    noCast: 'Añade un personaje a una cita de estos libros y aparecerá aquí.',
+  },
+};

@@ -1,4 +1,12 @@
 export const common = {
+  recovered: 'Hubo que reparar tu cuaderno',
+  notOpened: 'No se pudo abrir tu cuaderno',
+  stop: 'Detener',
+  saving: 'Guardando…',
+  failed: 'No se pudo completar',
+  rename: 'Cambiar nombre',
+  recoverable:
+    'Podrás recuperarlo durante 30 días en Eliminados recientemente.',
   appName: 'Frasario',
   save: 'Guardar',
   cancel: 'Cancelar',

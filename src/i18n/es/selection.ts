@@ -1,1 +1,17 @@
-export const selection = {};
+export const selection = {
+  start: 'Seleccionar citas',
+  stop: 'Dejar de seleccionar',
+  all: 'Seleccionar todas',
+  count_one: '{{count, number}} seleccionada',
+  count_other: '{{count, number}} seleccionadas',
+  tag: 'Etiquetar',
+  kind: 'Tipo',
+  move: 'Mover',
+  addTags: 'Añadir etiquetas',
+  tagged_one: '{{count, number}} cita etiquetada',
+  tagged_other: '{{count, number}} citas etiquetadas',
+  changed_one: '{{count, number}} cita modificada',
+  changed_other: '{{count, number}} citas modificadas',
+  moved_one: '{{count, number}} cita movida',
+  moved_other: '{{count, number}} citas movidas',
+};

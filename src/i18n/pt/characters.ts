@@ -1,1 +1,43 @@
-export const characters = {};
+export const characters = {
+  title: 'Personagem',
+  new: 'Novo personagem',
+  edit: 'Editar personagem',
+  fields: {
+    name: 'Nome',
+    otherNames: 'Outros nomes',
+    otherNamesHint: 'Um apelido ou um título',
+    role: 'Papel',
+    notes: 'Notas',
+  },
+  alsoCalled: 'Também: {{names}}',
+  appearsIn: 'Aparece em',
+  noQuotes:
+    'Escolha este personagem ao editar uma citação, e ela aparecerá aqui.',
+  link: {
+    action: 'Vincular a outro livro',
+    none: 'Não há outro livro para vincular',
+  },
+  unlink: {
+    action: 'Remover de um livro',
+    title: 'Remover {{name}} de “{{title}}”?',
+    message: 'As citações desse livro deixarão de indicar este personagem.',
+    confirm: 'Remover',
+    done: 'Removido do livro',
+  },
+  merge: {
+    action: 'Mesclar com outro personagem',
+    filter: 'Filtrar personagens',
+    none: 'Não há outro personagem com esse nome.',
+    title: 'Mesclar {{duplicate}} com {{kept}}?',
+    message:
+      '{{kept}} fica com as citações, os livros, as notas e os nomes dos dois.',
+    refused: 'Ainda não dá para mesclar os dois',
+    confirm: 'Mesclar',
+    done: 'Personagens mesclados',
+  },
+  delete: {
+    title: 'Excluir {{name}}?',
+    message: 'As citações continuam no seu caderno.',
+    done: 'Personagem excluído',
+  },
+};

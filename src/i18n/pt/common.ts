@@ -1,4 +1,11 @@
 export const common = {
+  recovered: 'Seu caderno precisou de um reparo',
+  notOpened: 'Não foi possível abrir seu caderno',
+  stop: 'Parar',
+  saving: 'Salvando…',
+  failed: 'Não foi possível concluir',
+  rename: 'Renomear',
+  recoverable: 'Você pode recuperar por 30 dias em Excluídos recentemente.',
   appName: 'Frasario',
   save: 'Salvar',
   cancel: 'Cancelar',

@@ -1,1 +1,37 @@
-export const editor = {};
+export const editor = {
+  newTitle: 'Nova citação',
+  editTitle: 'Editar citação',
+  text: 'Citação',
+  textHint: 'As palavras que você quer guardar',
+  book: 'Livro',
+  kind: 'Tipo',
+  page: 'Página',
+  comment: 'Comentário',
+  commentHint: 'O que ela significa para você',
+  tags: 'Etiquetas',
+  tagsHint: 'Digite uma etiqueta',
+  characters: 'Personagens',
+  charactersHint: 'Digite um nome',
+  add: 'Adicionar {{name}}',
+  addNamed: 'Adicionar {{name}}, que aparece no texto',
+  create: 'Criar “{{name}}”',
+  saveAndAdd: 'Salvar e adicionar outra',
+  saved: 'Citação salva',
+  tidy: 'Arrumar texto',
+  undoTidy: 'Desfazer arrumação',
+  draftRestored: 'Seu rascunho foi recuperado',
+  namesake: {
+    title: '{{name}} já está nesta série',
+    message:
+      'Vincule esse personagem a este livro para que as citações fiquem juntas em uma só página.',
+    link: 'Vincular {{name}}',
+    another: 'Criar outro',
+  },
+  moving: {
+    title: 'Mudar de livro?',
+    message_one: '{{names}} não está nesse livro e será retirado.',
+    message_other:
+      'Estes personagens não estão nesse livro e serão retirados: {{names}}.',
+    confirm: 'Mudar de livro',
+  },
+};

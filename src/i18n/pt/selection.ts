@@ -1,1 +1,17 @@
-export const selection = {};
+export const selection = {
+  start: 'Selecionar citações',
+  stop: 'Parar de selecionar',
+  all: 'Selecionar todas',
+  count_one: '{{count, number}} selecionada',
+  count_other: '{{count, number}} selecionadas',
+  tag: 'Etiquetar',
+  kind: 'Tipo',
+  move: 'Mover',
+  addTags: 'Adicionar etiquetas',
+  tagged_one: '{{count, number}} citação etiquetada',
+  tagged_other: '{{count, number}} citações etiquetadas',
+  changed_one: '{{count, number}} citação alterada',
+  changed_other: '{{count, number}} citações alteradas',
+  moved_one: '{{count, number}} citação movida',
+  moved_other: '{{count, number}} citações movidas',
+};

@@ -1,0 +1,134 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import type { IconName } from '../../constants/icons';
+import { SPACE, type Tone } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+import { IconTile } from './IconTile';
+import { Stack } from './Layout';
+import { Shield } from './Shield';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface RowProps
+  extends Pick<
+    TouchableProps,
+    'role' | 'aria-checked' | 'disabled' | 'onLongPress'
+  > {
+  title: string;
+  subtitle?: string;
+  /** What a screen reader says, when it is more than the title and subtitle. */
+  label?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Takes the icon tile's place. */
+  leading?: ReactNode;
+  /** Takes the chevron's place. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  ...control
+}: RowProps) {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Stack fill>
+        <AppText variant="strong" tone={tone === 'danger' ? tone : 'ink'}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="small" tone="muted">
+            {subtitle}
+          </AppText>
+        )}
+      </Stack>
+      {trailing === undefined
+        ? onPress && <Glyph name="chevron-right" />
+        : trailing}
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      label={subtitle ? `${title}, ${subtitle}` : title}
+      style={styles.row}
+      onPress={() => onPress()}
+      {...control}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+export function CheckMark({ checked }: { checked: boolean }) {
+  return checked ? (
+    <Glyph name="check-circle" tone="link" size={24} />
+  ) : (
+    <Glyph name="circle-outline" tone="outline" size={24} />
+  );
+}
+
+interface ChoiceRowProps extends RowProps {
+  role: 'radio' | 'checkbox';
+  checked: boolean;
+}
+
+export function ChoiceRow({ checked, ...props }: ChoiceRowProps) {
+  return (
+    <Row
+      aria-checked={checked}
+      trailing={<CheckMark checked={checked} />}
+      {...props}
+    />
+  );
+}
+
+interface SwitchRowProps extends Omit<RowProps, 'onPress'> {
+  on: boolean;
+  onChange(on: boolean): void;
+}
+
+export function SwitchRow({ on, onChange, ...props }: SwitchRowProps) {
+  const { colors } = useTheme();
+  // The whole row is the switch, so the drawn one only shows its state.
+  const toggle = (
+    <Shield>
+      <Switch
+        value={on}
+        trackColor={{ false: colors.outline, true: colors.filled }}
+        thumbColor={colors.onFilled}
+        {...{ activeThumbColor: colors.onFilled }}
+      />
+    </Shield>
+  );
+  return (
+    <Row
+      role="switch"
+      aria-checked={on}
+      trailing={toggle}
+      onPress={() => onChange(!on)}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 12,
+  },
+});

@@ -1,0 +1,79 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { PropsWithChildren, Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { ADD_BUTTON_SIZE, SPACE, TOUCH_TARGET } from '../../constants/theme';
+
+export function ScrollingBody({ children }: PropsWithChildren) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[styles.content, styles.sections]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Keeps the field in use, and the line of suggestions under it, above the keyboard. */
+export function ScrollingForm({ children }: PropsWithChildren) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={TOUCH_TARGET * 2}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, styles.sections]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+/** Without this, a list that is sorted or filtered anew follows its old first row. */
+const STAY_IN_PLACE = { disabled: true };
+
+/** Mounts only the rows near the screen. */
+export function LongList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+) {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={STAY_IN_PLACE}
+      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.listHeader}
+      ItemSeparatorComponent={RowGap}
+      {...props}
+    />
+  );
+}
+
+/** Controls that stay above a list as it scrolls. */
+export function Pinned({ children }: PropsWithChildren) {
+  return <View style={styles.pinned}>{children}</View>;
+}
+
+function RowGap() {
+  return <View style={styles.rowGap} />;
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.sm,
+    // The last row scrolls clear of the round "+".
+    paddingBottom: ADD_BUTTON_SIZE + SPACE.xl,
+  },
+  sections: { flexGrow: 1, gap: SPACE.lg },
+  listHeader: { paddingBottom: SPACE.md },
+  pinned: {
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.sm,
+  },
+  rowGap: { height: 12 },
+});

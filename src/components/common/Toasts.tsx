@@ -1,0 +1,97 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import {
+  HEADER_HEIGHT,
+  RADIUS,
+  SPACE,
+  TOUCH_TARGET,
+} from '../../constants/theme';
+import { themedStyles } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+import type { Action } from './Notice';
+
+const ICONS = {
+  good: 'check-circle',
+  link: 'information',
+  danger: 'alert-circle',
+} as const;
+
+interface ToastCardProps {
+  text: string;
+  tone?: keyof typeof ICONS;
+  action?: Action;
+}
+
+const GLANCE_MS = 2500;
+const READ_AND_ACT_MS = 8000;
+
+export function showToast(
+  text: string,
+  options: Omit<ToastCardProps, 'text'> = {},
+) {
+  Toast.show({
+    type: 'card',
+    props: { text, ...options },
+    visibilityTime:
+      options.action || options.tone === 'danger' ? READ_AND_ACT_MS : GLANCE_MS,
+  });
+}
+
+const CONFIG: ToastConfig = {
+  card: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
+};
+
+/** Toasts hang under the header, so that they never cover Back or Save. */
+export function ToastHost() {
+  return (
+    <Toast
+      config={CONFIG}
+      topOffset={useSafeAreaInsets().top + HEADER_HEIGHT}
+    />
+  );
+}
+
+function ToastCard({ text, tone = 'good', action }: ToastCardProps) {
+  const styles = useStyles();
+  useAnnouncement(text);
+  return (
+    <View role="alert" style={[styles.toast, !action && styles.untouchable]}>
+      <Glyph name={ICONS[tone]} tone={tone} />
+      <AppText variant="label" style={styles.text}>
+        {text}
+      </AppText>
+      {action && (
+        <ActionButton
+          look="plain"
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, dark, shadows }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    maxWidth: '92%',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.xl,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: dark ? colors.inset : colors.panel,
+    boxShadow: shadows.raised,
+  },
+  text: { paddingVertical: 12 },
+  untouchable: { pointerEvents: 'none' },
+}));

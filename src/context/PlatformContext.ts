@@ -1,0 +1,5 @@
+import type { Platform } from '../types/platform';
+import { createRequiredContext } from './requiredContext';
+
+export const [PlatformProvider, usePlatform] =
+  createRequiredContext<Platform>('PlatformProvider');

@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+import { useSetting } from '../context/SettingsContext';
+import { sortBooks } from '../notebook/order';
+import type { Book } from '../types/model';
+import type { BookOrder } from '../types/settings';
+import { createTextFilter } from '../utils/textFilter';
+import { useNotebook } from './useNotebook';
+
+const filterBooks = createTextFilter<Book>(book => [
+  book.title,
+  book.author,
+  book.seriesName,
+]);
+
+/** The notebook's books, sorted, and narrowed to what the reader typed. */
+export function useShelf(order: BookOrder, typed: string): readonly Book[] {
+  const books = useNotebook(notebook => notebook.books);
+  const language = useSetting('language');
+  const sorted = useMemo(
+    () => sortBooks(books.all(), order, language),
+    [books, order, language],
+  );
+  return useMemo(() => filterBooks(sorted, typed), [sorted, typed]);
+}
