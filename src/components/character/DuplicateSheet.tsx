@@ -1,0 +1,48 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import { useSetting } from '../../context/SettingsContext';
+import { filterCharacters, likelyDuplicatesFirst } from '../../notebook/cast';
+import type { Character } from '../../types/model';
+import { AppText, LongList, Pinned, SearchField, Sheet } from '../common';
+import { CharacterRow } from './CharacterRow';
+
+interface DuplicateSheetProps {
+  character: Character;
+  onPick(duplicate: Character): void;
+}
+
+/** Asks which other character is really this one. */
+export function DuplicateSheet({ character, onPick }: DuplicateSheetProps) {
+  const { t } = useTranslation();
+  const { store } = useServices();
+  const language = useSetting('language');
+  const [typed, setTyped] = useState('');
+  const others = useMemo(
+    () => likelyDuplicatesFirst(store.get(), character, language),
+    [store, character, language],
+  );
+  return (
+    <Sheet tall title={t('characters.merge.action')}>
+      <Pinned>
+        <SearchField
+          label={t('characters.merge.filter')}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      </Pinned>
+      <LongList
+        data={filterCharacters(others, typed)}
+        keyExtractor={other => other.id}
+        ListEmptyComponent={
+          <AppText tone="muted" centered>
+            {t('characters.merge.none')}
+          </AppText>
+        }
+        renderItem={({ item }) => (
+          <CharacterRow character={item} onPress={() => onPick(item)} />
+        )}
+      />
+    </Sheet>
+  );
+}

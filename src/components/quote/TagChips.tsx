@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import type { Tag } from '../../types/model';
+import { Chip, Chips, Section } from '../common';
+
+export function TagChips({ tags }: { tags: readonly Tag[] }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('editor.tags')}>
+      <Chips>
+        {tags.map(({ id, name }) => (
+          <Chip key={id} icon="tag-outline" text={name} />
+        ))}
+      </Chips>
+    </Section>
+  );
+}

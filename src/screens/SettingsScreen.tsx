@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  Row,
+  RowGroup,
+  Screen,
+  ScrollingBody,
+  Section,
+  type RowProps,
+} from '../components/common';
+import { AddQuoteButton } from '../components/quote/AddQuoteButton';
+import { ReminderSettings } from '../components/settings/ReminderSettings';
+import { useAppearanceRows } from '../components/settings/useAppearanceRows';
+
+const NOTEBOOK_PAGES = [
+  {
+    route: 'Trash',
+    icon: 'delete-clock-outline',
+    tone: 'muted',
+    title: 'trash.title',
+  },
+] as const;
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const notebookRows = NOTEBOOK_PAGES.map(({ route, title, ...look }) => ({
+    ...look,
+    title: t(title),
+    onPress: () => navigation.navigate(route),
+  }));
+  return (
+    <Screen kind="tab" title={t('common.tabs.settings')}>
+      <ScrollingBody>
+        <RowSection
+          title={t('settings.sections.appearance')}
+          rows={useAppearanceRows()}
+        />
+        <ReminderSettings />
+        <RowSection
+          title={t('settings.sections.notebook')}
+          rows={notebookRows}
+        />
+        <RowGroup>
+          <Row
+            icon="information-outline"
+            title={t('settings.about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+      </ScrollingBody>
+      <AddQuoteButton />
+    </Screen>
+  );
+}
+
+function RowSection({ title, rows }: { title: string; rows: RowProps[] }) {
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {rows.map(row => (
+          <Row key={row.icon} {...row} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
