@@ -1,4 +1,5 @@
 const esModulePackages = [
+  '@exodus',
   '@noble',
   'dom-serializer',
   'domelementtype',
@@ -40,6 +41,10 @@ module.exports = {
       testPathIgnorePatterns: ['/test/server/', '/test/browser/'],
     }),
     project('server', { testMatch: ['**/test/server/**/*.test.ts'] }),
-    project('browser', { testMatch: ['**/test/browser/**/*.test.ts'] }),
+    project('browser', {
+      testMatch: ['**/test/browser/**/*.test.ts'],
+      globalSetup: './test/browser/support/start.js',
+      globalTeardown: './test/browser/support/stop.js',
+    }),
   ],
 };

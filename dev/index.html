@@ -1,0 +1,15 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Frasario</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./browser/page.css" />
+  </head>
+  <body>
+    <main id="phone"></main>
+    <aside id="panel" aria-label="Dev panel"></aside>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

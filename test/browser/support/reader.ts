@@ -1,0 +1,43 @@
+import { launchChromium } from '../../../dev/chromium';
+import { openPhone } from '../../../dev/phone';
+
+export { default as eventually } from 'wait-for-expect';
+
+let browser;
+let phones = [];
+
+beforeAll(async () => {
+  browser = await launchChromium();
+});
+
+afterEach(async () => {
+  const errors = phones.flatMap(phone => phone.errors);
+  await Promise.all(browser.contexts().map(context => context.close()));
+  phones = [];
+  expect(errors).toEqual([]);
+});
+
+afterAll(() => browser.close());
+
+/** A fresh install, holding these rows or the 'sample' notebook. Any console error fails the test. */
+export async function openApp(notebook?, { query = '', ...options } = {}) {
+  const phone = await openPhone(browser, process.env.APP_URL + query, {
+    reducedMotion: 'reduce',
+    ...options,
+  });
+  const { page } = phone;
+  phones.push(phone);
+  page.setDefaultTimeout(20000);
+  if (notebook) {
+    await page.evaluate(
+      rows => (rows === 'sample' ? device.loadSample() : device.load(rows)),
+      notebook,
+    );
+    await phone.ready();
+  }
+  return {
+    ...phone,
+    /** Restarts the app, and gives the rows that it had on disk. */
+    stored: () => page.evaluate(() => device.read()),
+  };
+}
