@@ -11,10 +11,17 @@ import { BookEditorScreen } from '../screens/BookEditorScreen';
 import { BookScreen } from '../screens/BookScreen';
 import { CharacterEditorScreen } from '../screens/CharacterEditorScreen';
 import { CharacterScreen } from '../screens/CharacterScreen';
+import { ImportScreen } from '../screens/ImportScreen';
+import { LinkEditorScreen } from '../screens/LinkEditorScreen';
+import { LinksScreen } from '../screens/LinksScreen';
 import { ListScreen } from '../screens/ListScreen';
 import { QuoteEditorScreen } from '../screens/QuoteEditorScreen';
+import { QuoteImageScreen } from '../screens/QuoteImageScreen';
 import { QuoteScreen } from '../screens/QuoteScreen';
+import { ReadingScreen } from '../screens/ReadingScreen';
+import { ResultsScreen } from '../screens/SearchScreen';
 import { SeriesScreen } from '../screens/SeriesScreen';
+import { TagsScreen } from '../screens/TagsScreen';
 import { TrashScreen } from '../screens/TrashScreen';
 import type { StackRoutes } from '../types/routes';
 import { screenLayout } from './screenLayout';
@@ -58,12 +65,19 @@ export function Routes() {
         <Screen name="Series" component={SeriesScreen} />
         <Screen name="Character" component={CharacterScreen} />
         <Screen name="List" component={ListScreen} />
+        <Screen name="QuoteImage" component={QuoteImageScreen} />
+        <Screen name="Results" component={ResultsScreen} />
+        <Screen name="Reading" component={ReadingScreen} />
+        <Screen name="Tags" component={TagsScreen} />
+        <Screen name="Links" component={LinksScreen} />
+        <Screen name="Import" component={ImportScreen} />
         <Screen name="Trash" component={TrashScreen} />
         <Screen name="About" component={AboutScreen} />
         <Group screenOptions={{ ...EDITOR, ...motion }}>
           <Screen name="QuoteEditor" component={QuoteEditorScreen} />
           <Screen name="BookEditor" component={BookEditorScreen} />
           <Screen name="CharacterEditor" component={CharacterEditorScreen} />
+          <Screen name="LinkEditor" component={LinkEditorScreen} />
         </Group>
       </Navigator>
     </NavigationContainer>

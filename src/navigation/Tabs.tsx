@@ -7,6 +7,7 @@ import { useDamageReport } from '../components/startup/useDamageReport';
 import { useServices } from '../context/ServicesContext';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
+import { SearchScreen } from '../screens/SearchScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { ScreenProps, TabRoutes } from '../types/routes';
 import { screenLayout } from './screenLayout';
@@ -33,6 +34,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
     >
       <Screen name="Home" component={HomeScreen} />
       <Screen name="Library" component={LibraryScreen} />
+      <Screen name="Search" component={SearchScreen} />
       <Screen name="Settings" component={SettingsScreen} />
     </Navigator>
   );

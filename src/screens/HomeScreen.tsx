@@ -24,7 +24,19 @@ export function HomeScreen() {
   const dailyId = useObserved(useServices().dailyQuote);
   const hasQuotes = useNotebook(({ quotes }) => quotes.size > 0);
   return (
-    <Screen kind="tab" title={t('common.appName')}>
+    <Screen
+      kind="tab"
+      title={t('common.appName')}
+      actions={
+        hasQuotes && (
+          <IconButton
+            icon="chart-box-outline"
+            label={t('common.pages.reading')}
+            onPress={() => navigation.navigate('Reading')}
+          />
+        )
+      }
+    >
       <ScrollingBody>
         <DraftNotice />
         {hasQuotes ? (
@@ -39,6 +51,11 @@ export function HomeScreen() {
             <ActionButton
               label={t('home.empty.action')}
               onPress={() => navigation.navigate('QuoteEditor', {})}
+            />
+            <ActionButton
+              look="plain"
+              label={t('home.empty.import')}
+              onPress={() => navigation.navigate('Import')}
             />
           </EmptyState>
         )}

@@ -17,11 +17,18 @@ export function LibraryScreen() {
       kind="tab"
       title={t('common.tabs.library')}
       actions={
-        <IconButton
-          icon="book-plus-outline"
-          label={t('books.new')}
-          onPress={() => navigation.navigate('BookEditor', {})}
-        />
+        <>
+          <IconButton
+            icon="link-variant"
+            label={t('common.pages.links')}
+            onPress={() => navigation.navigate('Links')}
+          />
+          <IconButton
+            icon="book-plus-outline"
+            label={t('books.new')}
+            onPress={() => navigation.navigate('BookEditor', {})}
+          />
+        </>
       }
     >
       <Pinned>

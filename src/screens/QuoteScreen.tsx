@@ -85,6 +85,12 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>) {
         <QuotePanel quote={quote} />
         <Inline gap="sm" wrap>
           <ActionButton
+            grow
+            icon="image-outline"
+            label={t('quote.shareImage')}
+            onPress={() => navigation.navigate('QuoteImage', { quoteId })}
+          />
+          <ActionButton
             look="soft"
             icon="content-copy"
             label={t('quote.copy')}

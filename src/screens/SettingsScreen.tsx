@@ -11,8 +11,21 @@ import {
 import { AddQuoteButton } from '../components/quote/AddQuoteButton';
 import { ReminderSettings } from '../components/settings/ReminderSettings';
 import { useAppearanceRows } from '../components/settings/useAppearanceRows';
+import { useDataRows } from '../components/settings/useDataRows';
 
 const NOTEBOOK_PAGES = [
+  {
+    route: 'Links',
+    icon: 'link-variant',
+    tone: 'link',
+    title: 'common.pages.links',
+  },
+  {
+    route: 'Tags',
+    icon: 'tag-multiple-outline',
+    tone: 'verse',
+    title: 'editor.tags',
+  },
   {
     route: 'Trash',
     icon: 'delete-clock-outline',
@@ -41,6 +54,7 @@ export function SettingsScreen() {
           title={t('settings.sections.notebook')}
           rows={notebookRows}
         />
+        <RowSection title={t('settings.sections.data')} rows={useDataRows()} />
         <RowGroup>
           <Row
             icon="information-outline"
@@ -59,7 +73,7 @@ function RowSection({ title, rows }: { title: string; rows: RowProps[] }) {
     <Section title={title}>
       <RowGroup>
         {rows.map(row => (
-          <Row key={row.icon} {...row} />
+          <Row key={row.title} {...row} />
         ))}
       </RowGroup>
     </Section>

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { SearchFilters } from '../notebook/search/query';
 import type { Id } from './model';
+import type { LinkScope } from './shareLink';
 
 export type TabRoutes = {
   Home: undefined;
@@ -21,6 +23,14 @@ export type StackRoutes = {
   Character: { characterId: Id };
   CharacterEditor: { characterId?: Id; bookId?: Id };
   List: { listId: Id };
+  QuoteImage: { quoteId: Id };
+  /** Search, as a page that starts from these filters. */
+  Results: SearchFilters;
+  Reading: undefined;
+  Tags: undefined;
+  Links: undefined;
+  LinkEditor: { linkId?: Id; scope?: LinkScope; scopeIds?: Id[] };
+  Import: undefined;
   Trash: undefined;
   About: undefined;
 };

@@ -5,6 +5,7 @@ import { usePrompts } from '../../hooks/usePrompts';
 import { useRun } from '../../hooks/useRun';
 import { useUndoable } from '../../hooks/useUndoable';
 import type { Book } from '../../types/model';
+import { useSharingItems } from './useSharingItems';
 
 /** Opens the sheet of a book's rarer actions. */
 export function useBookMenu() {
@@ -14,6 +15,7 @@ export function useBookMenu() {
   const { ask, confirmDelete, menu } = usePrompts();
   const run = useRun();
   const undoable = useUndoable();
+  const sharingItems = useSharingItems();
 
   async function askAboutQuotes(book: Book, count: number) {
     const title = t('books.delete.title', { title: book.title });
@@ -46,6 +48,7 @@ export function useBookMenu() {
 
   return (book: Book, quoteCount: number) =>
     menu(book.title, [
+      ...sharingItems('book', book.id),
       {
         icon: 'weather-sunset-up',
         title: t(book.skipDaily ? 'books.includeDaily' : 'books.skipDaily'),

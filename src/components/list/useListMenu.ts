@@ -5,6 +5,7 @@ import { useActions } from '../../hooks/useNotebook';
 import { usePrompts } from '../../hooks/usePrompts';
 import { useUndoable } from '../../hooks/useUndoable';
 import type { BookList } from '../../types/model';
+import { useSharingItems } from '../book/useSharingItems';
 
 export function useListMenu() {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export function useListMenu() {
   const { confirmDelete, menu } = usePrompts();
   const askName = useAskName();
   const undoable = useUndoable();
+  const sharingItems = useSharingItems();
 
   const rename = (list: BookList) =>
     askName({
@@ -42,6 +44,7 @@ export function useListMenu() {
         title: t('common.rename'),
         onPress: () => rename(list),
       },
+      ...sharingItems('list', list.id),
       {
         icon: 'delete-outline',
         tone: 'danger',

@@ -1,14 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Tag } from '../../types/model';
 import { Chip, Chips, Section } from '../common';
 
 export function TagChips({ tags }: { tags: readonly Tag[] }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Section title={t('editor.tags')}>
       <Chips>
         {tags.map(({ id, name }) => (
-          <Chip key={id} icon="tag-outline" text={name} />
+          <Chip
+            key={id}
+            icon="tag-outline"
+            text={name}
+            onPress={() => navigation.navigate('Results', { tagId: id })}
+          />
         ))}
       </Chips>
     </Section>

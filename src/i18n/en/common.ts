@@ -1,4 +1,19 @@
 export const common = {
+  shareAsLink: 'Share as link',
+  exportQuotes: 'Export quotes',
+  pages: {
+    links: 'Share links',
+    reading: 'Your reading',
+  },
+  linkGains: {
+    title_one: 'Show more on a live link?',
+    title_other: 'Show more on {{count, number}} live links?',
+    message_one:
+      'This adds to the page of this link: {{names}}. Whoever has the link will see it.',
+    message_other:
+      'This adds to the pages of these links: {{names}}. Whoever has them will see it.',
+    confirm: 'Continue and share',
+  },
   recovered: 'Your notebook needed a repair',
   notOpened: 'Your notebook couldn’t be opened',
   stop: 'Stop',

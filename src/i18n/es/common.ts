@@ -1,4 +1,19 @@
 export const common = {
+  shareAsLink: 'Compartir con un enlace',
+  exportQuotes: 'Exportar citas',
+  pages: {
+    links: 'Enlaces compartidos',
+    reading: 'Tus lecturas',
+  },
+  linkGains: {
+    title_one: '¿Mostrar más en un enlace publicado?',
+    title_other: '¿Mostrar más en {{count, number}} enlaces publicados?',
+    message_one:
+      'Esto añade contenido a la página de este enlace: {{names}}. Lo verá quien tenga el enlace.',
+    message_other:
+      'Esto añade contenido a las páginas de estos enlaces: {{names}}. Lo verá quien los tenga.',
+    confirm: 'Continuar y compartir',
+  },
   recovered: 'Hubo que reparar tu cuaderno',
   notOpened: 'No se pudo abrir tu cuaderno',
   stop: 'Detener',

@@ -1,4 +1,19 @@
 export const common = {
+  shareAsLink: 'Compartilhar por link',
+  exportQuotes: 'Exportar citações',
+  pages: {
+    links: 'Links compartilhados',
+    reading: 'Suas leituras',
+  },
+  linkGains: {
+    title_one: 'Mostrar mais em um link publicado?',
+    title_other: 'Mostrar mais em {{count, number}} links publicados?',
+    message_one:
+      'Isto acrescenta conteúdo à página deste link: {{names}}. Quem tiver o link vai ver.',
+    message_other:
+      'Isto acrescenta conteúdo às páginas destes links: {{names}}. Quem tiver os links vai ver.',
+    confirm: 'Continuar e compartilhar',
+  },
   recovered: 'Seu caderno precisou de um reparo',
   notOpened: 'Não foi possível abrir seu caderno',
   stop: 'Parar',

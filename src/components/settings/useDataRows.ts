@@ -1,0 +1,3 @@
+import type { RowProps } from '../common';
+
+export const useDataRows = (): RowProps[] => [];

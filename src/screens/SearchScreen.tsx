@@ -1,0 +1,2 @@
+export const SearchScreen = () => null;
+export const ResultsScreen = () => null;
