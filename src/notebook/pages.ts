@@ -17,6 +17,10 @@ export function pageSpan(page: string | undefined): PageSpan | undefined {
   }
   const first = match[1]!.replace(/\D/g, '');
   const end = match[2]?.replace(/\D/g, '') ?? first;
-  const last = first.slice(0, Math.max(0, first.length - end.length)) + end;
-  return { first: Number(first), last: Math.max(Number(first), Number(last)) };
+  // A shortened end gives only the last digits: "198-02" runs to 202.
+  const last = Number(first.slice(0, -end.length) + end);
+  return {
+    first: Number(first),
+    last: last < Number(first) ? last + 10 ** end.length : last,
+  };
 }

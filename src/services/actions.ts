@@ -5,6 +5,8 @@ import {
   removeCharacter,
   saveCharacter,
 } from '../notebook/characters';
+import { publishLink, saveLink } from '../notebook/links/save';
+import { forgetLink, removeLink } from '../notebook/links/takeDown';
 import {
   removeList,
   reorderList,
@@ -65,6 +67,10 @@ export function createActions(store: Store) {
     toggleBookInList: action(toggleBookInList),
     reorderList: action(reorderList),
     removeList: action(removeList),
+    saveLink: action(saveLink),
+    publishLink: action(publishLink),
+    removeLink: action(removeLink),
+    forgetLink: action(forgetLink),
     eraseFromTrash: action(eraseFromTrash),
     restoreFromTrash: slowAction(restoreFromTrash),
     undo: slowAction(undo),

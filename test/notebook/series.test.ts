@@ -143,6 +143,8 @@ test.each([
   ['12', { first: 12, last: 12 }],
   ['pág. 1.201–1.203', { first: 1201, last: 1203 }],
   ['1201-2', { first: 1201, last: 1202 }],
+  ['198-02', { first: 198, last: 202 }],
+  ['98-103', { first: 98, last: 103 }],
   ['ch. 3', undefined],
   ['45%', undefined],
   ['3.14', undefined],
