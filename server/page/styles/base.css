@@ -115,12 +115,13 @@ a:focus-visible {
 }
 
 @media (min-width: 24rem) {
-.summary::before,
-.summary::after {
-  content: '';
-  width: clamp(16px, 6vw, 56px);
-  border-top: 1px solid var(--outline);
-}}
+  .summary::before,
+  .summary::after {
+    content: '';
+    width: clamp(16px, 6vw, 56px);
+    border-top: 1px solid var(--outline);
+  }
+}
 
 .notice {
   display: grid;
