@@ -38,7 +38,7 @@ export async function createApp(
     return503OnClosing: false,
     routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: (_error, _request, reply: FastifyReply) => {
-      notices.notFound(reply.headers(HEADERS));
+      reply.send(notices.notFound(reply.headers(HEADERS)));
     },
     // By default Fastify would mend a snapshot, where it must refuse it.
     ajv: { customOptions: { coerceTypes: false, removeAdditional: false } },

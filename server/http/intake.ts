@@ -5,7 +5,7 @@ import { checkLimit, invalid, ShareRefusal, tooLarge } from '../refusal';
 
 type BodyLimit = 'snapshotBytes' | 'coverBytes';
 
-/** All the bodies in memory at once. Parsed, they still fit a heap of 512 MB. */
+/** All the bodies in memory at once. */
 const BYTES_IN_HAND = 1.25 * SHARE_LIMITS.snapshotBytes;
 /** An ordinary edit gets through even while large uploads fill the rest. */
 const SMALL_BODY_BYTES = 32 * 1024;

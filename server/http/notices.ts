@@ -1,21 +1,13 @@
-import type { FastifyReply, FastifyRequest } from 'fastify';
-import Negotiator from 'negotiator';
+import type { FastifyReply } from 'fastify';
 import { LANGUAGES, type Language } from '../../contract/vocabulary';
 import type { Assets } from '../page/assets';
 import { renderNotice } from '../page/render';
 import type { NoticeName } from '../page/words/en';
 import { RETRY_SOON } from './failures';
-import { prepareText, sendPrepared, type Prepared } from './prepared';
+import { recipientLanguages } from './preferences';
+import { prepareText, answerWith, type Prepared } from './prepared';
 
 export type Notices = Awaited<ReturnType<typeof prepareNotices>>;
-
-/** The first of the browser's languages that the page speaks. A wildcard chooses none. */
-export function recipientLanguage(request: FastifyRequest) {
-  return new Negotiator(request)
-    .languages()
-    .map(tag => tag.toLowerCase().split('-')[0] as Language)
-    .find(language => LANGUAGES.includes(language));
-}
 
 /** The pages that tell nothing of any link, not even its language. */
 export async function prepareNotices(assets: Assets) {
@@ -26,9 +18,9 @@ export async function prepareNotices(assets: Assets) {
       pages[language] = await prepareText('text/html', html);
     }
     return (reply: FastifyReply) =>
-      sendPrepared(
+      answerWith(
         reply.code(status).headers(headers),
-        pages[recipientLanguage(reply.request) ?? 'en'],
+        pages[recipientLanguages(reply.request)[0] ?? 'en'],
       );
   }
 

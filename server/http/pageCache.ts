@@ -29,38 +29,39 @@ export function createPageCache(db: Db, assets: Assets) {
   );
   // So that all the numbers past the end share the last page's entry.
   const pageCounts = new LRUCache<string, number>({ max: 10_000 });
-  const pages = new LRUCache<string, Prepared, () => Promise<Prepared | void>>({
+
+  async function render({ slug, page, language }: PageRequest) {
+    const view = await readPage(db, slug, page);
+    if (!view) {
+      return undefined;
+    }
+    pageCounts.set(`${slug}/${view.revision}`, view.pageCount);
+    const setting = { language: language ?? view.language, assets };
+    return prepareText('text/html', renderLibrary(slug, view, setting));
+  }
+
+  const pages = new LRUCache<string, Prepared, PageRequest>({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ bodies }) =>
-      Object.values(bodies).reduce((sum, body) => sum + body.length, 0),
+      Object.values(bodies).reduce(
+        (sum, body) => sum + body.buffer.byteLength,
+        0,
+      ),
     ttl: KEEP_MS,
     ttlAutopurge: true,
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context: render }) => render(),
+    fetchMethod: (_key, _stale, { context }) => render(context),
   });
 
-  return async function findPage({ slug, page, language }: PageRequest) {
+  return async function findPage(request: PageRequest) {
+    const { slug, page, language } = request;
     const revision = await revisions.load(slug);
     if (!revision) {
       return undefined;
     }
-    const edition = `${slug}/${revision}`;
-    const last = pageCounts.get(edition) ?? Infinity;
+    const last = pageCounts.get(`${slug}/${revision}`) ?? Infinity;
     const shown = page === 'index' ? page : Math.min(page, last);
-
-    async function render() {
-      const view = await readPage(db, slug, page);
-      if (view) {
-        pageCounts.set(edition, view.pageCount);
-        const html = renderLibrary(slug, view, {
-          language: language ?? view.language,
-          assets,
-        });
-        return prepareText('text/html', html);
-      }
-    }
-
-    const key = `${edition}/${shown}/${language}`;
-    return pages.get(key) ?? pages.fetch(key, { context: render });
+    const key = `${slug}/${revision}/${shown}/${language}`;
+    return pages.get(key) ?? pages.fetch(key, { context: request });
   };
 }

@@ -1,10 +1,20 @@
 import { isUtf8 } from 'node:buffer';
 import type { FastifyRequest } from 'fastify';
+import { SHARE_LIMITS } from '../../contract/limits';
 import { SNAPSHOT_SCHEMA, type Snapshot } from '../../contract/snapshot';
 import { checkLimit, invalid } from '../refusal';
 
-const [QUOTE, ESCAPE, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] =
-  Buffer.from('"\\,[]{}');
+const [
+  QUOTE,
+  ESCAPE,
+  COMMA,
+  COLON,
+  OPEN_LIST,
+  CLOSE_LIST,
+  OPEN_OBJECT,
+  CLOSE_OBJECT,
+] = Buffer.from('"\\,:[]{}');
+const MOST_FIELDS = 100;
 const LONGEST_FIELD_NAME = 60;
 
 /** Done on the bytes, since `JSON.parse` would fill the heap before any other check could run. */
@@ -12,6 +22,7 @@ function checkShape(body: Buffer): void {
   let depth = 0;
   let values = 0;
   let inText = false;
+  const fieldsAtDepth = new Uint8Array(SHARE_LIMITS.snapshotDepth + 1);
   for (let at = 0; at < body.length; at++) {
     const byte = body[at];
     if (byte === QUOTE) {
@@ -23,6 +34,9 @@ function checkShape(body: Buffer): void {
     } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
       checkLimit('snapshotValues', ++values);
       checkLimit('snapshotDepth', ++depth);
+      fieldsAtDepth[depth] = 0;
+    } else if (byte === COLON && ++fieldsAtDepth[depth]! > MOST_FIELDS) {
+      throw invalid('body', 'must not have so many fields');
     } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) {
       depth--;
     }

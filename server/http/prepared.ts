@@ -1,8 +1,8 @@
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import Negotiator from 'negotiator';
 import { hashOfBytes } from '../../contract/hash';
+import { acceptedEncodings } from './preferences';
 
 type Encoding = 'br' | 'gzip' | 'identity';
 
@@ -42,25 +42,25 @@ export const prepareBytes = (
 export const browserHolds = (request: FastifyRequest, hash: string) =>
   request.headers['if-none-match']?.includes(`"${hash}"`) ?? false;
 
-const tag = (reply: FastifyReply, hash: string) =>
-  reply.header('etag', `W/"${hash}"`);
+const etagOf = (hash: string) => `W/"${hash}"`;
 
-export const sendUnchanged = (reply: FastifyReply, hash: string) =>
-  tag(reply, hash).code(304).send();
+export function answerUnchanged(reply: FastifyReply, hash: string) {
+  return reply.code(304).header('etag', etagOf(hash)).send();
+}
 
-export function sendPrepared(reply: FastifyReply, prepared: Prepared) {
+/** Sets the headers, and returns the body for the route to return. */
+export function answerWith(reply: FastifyReply, prepared: Prepared) {
   const { mediaType, hash, bodies } = prepared;
   if (reply.statusCode === 200 && browserHolds(reply.request, hash)) {
-    return sendUnchanged(reply, hash);
+    return answerUnchanged(reply, hash);
   }
-  const accepted = new Negotiator(reply.request).encodings();
+  const accepted = acceptedEncodings(reply.request);
   const encoding = (['br', 'gzip'] as const).find(
     name => bodies[name] && accepted.includes(name),
   );
   if (encoding) {
     reply.header('content-encoding', encoding);
   }
-  return tag(reply, hash)
-    .type(mediaType)
-    .send(bodies[encoding ?? 'identity']);
+  reply.header('etag', etagOf(hash)).type(mediaType);
+  return bodies[encoding ?? 'identity']!;
 }

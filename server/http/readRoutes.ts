@@ -7,13 +7,14 @@ import { findShownCover, isCoverShown } from '../store/covers';
 import { ping } from '../store/database';
 import type { Db } from '../store/tables';
 import { RETRY_SOON } from './failures';
-import { recipientLanguage, type Notices } from './notices';
+import type { Notices } from './notices';
 import { createPageCache } from './pageCache';
+import { recipientLanguages } from './preferences';
 import {
   browserHolds,
   prepareBytes,
-  sendPrepared,
-  sendUnchanged,
+  answerWith,
+  answerUnchanged,
 } from './prepared';
 
 type PageRoute = { Params: { slug: string }; Querystring: { page?: unknown } };
@@ -36,10 +37,10 @@ export async function readRoutes(
   app.get<PageRoute>('/shares/:slug', async (request, reply) => {
     const { slug } = request.params;
     const page = pageNamed(request.query.page);
-    const language = recipientLanguage(request);
+    const [language] = recipientLanguages(request);
     const found =
       SLUG_PATTERN.test(slug) && (await findPage({ slug, page, language }));
-    return found ? sendPrepared(reply, found) : notices.notFound(reply);
+    return found ? answerWith(reply, found) : notices.notFound(reply);
   });
 
   app.get<CoverRoute>('/shares/:slug/covers/:hash', async (request, reply) => {
@@ -48,11 +49,11 @@ export async function readRoutes(
       return notices.notFound(reply);
     }
     if (browserHolds(request, hash) && (await isCoverShown(db, slug, hash))) {
-      return sendUnchanged(reply, hash);
+      return answerUnchanged(reply, hash);
     }
     const cover = await findShownCover(db, slug, hash);
     return cover
-      ? sendPrepared(reply, prepareBytes(cover.mediaType, cover.image, hash))
+      ? answerWith(reply, prepareBytes(cover.mediaType, cover.image, hash))
       : notices.notFound(reply);
   });
 
@@ -62,7 +63,7 @@ export async function readRoutes(
       return notices.notFound(reply);
     }
     reply.header('cache-control', 'public, max-age=31536000, immutable');
-    return sendPrepared(reply, file);
+    return answerWith(reply, file);
   });
 
   app.get('/health', async (_request, reply) => {

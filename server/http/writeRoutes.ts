@@ -12,6 +12,7 @@ import { answerFailedWrite } from './failures';
 import { createIntake } from './intake';
 import { parseCover } from './parseCover';
 import { parseSnapshot } from './parseSnapshot';
+import { createTurns } from './turns';
 
 type LinkRoute = { Params: { slug: string } };
 type CoverRoute = { Params: { slug: string; hash: string } };
@@ -32,6 +33,7 @@ export async function writeRoutes(
   { db, settings }: { db: Db; settings: Settings },
 ) {
   const withBody = createIntake(settings.stalledUploadMs);
+  const inTurn = createTurns();
 
   await app.register(rateLimit, {
     global: false,
@@ -52,11 +54,13 @@ export async function writeRoutes(
   app.addContentTypeParser('*', (_request, _body, done) => done(null));
 
   app.put<LinkRoute>('/shares/:slug', request =>
-    withBody(request.raw, 'snapshotBytes', async body => {
-      const publication = await splitSnapshot(parseSnapshot(request, body));
-      await publish(db, request.params.slug, publication);
-      return { revision: publication.revision };
-    }),
+    withBody(request.raw, 'snapshotBytes', body =>
+      inTurn(body, async () => {
+        const publication = await splitSnapshot(parseSnapshot(request, body));
+        await publish(db, request.params.slug, publication);
+        return { revision: publication.revision };
+      }),
+    ),
   );
 
   app.put<CoverRoute>('/shares/:slug/covers/:hash', ({ raw, params }) =>

@@ -43,7 +43,7 @@ export interface Publication {
 
 /** Pages are cut between runs, so one huge book is never loaded whole. */
 const RUN_LENGTH = 8;
-const PARTS_PER_TURN = 64;
+const SLICE_MS = 5;
 
 const byHash = (hash: string) => ({ hash });
 
@@ -54,6 +54,7 @@ const isQuote = (entry: Entry<SharedQuote>): entry is SharedQuote =>
 export async function splitSnapshot(snapshot: Snapshot): Promise<Publication> {
   const parts = new Map<string, SentPart>();
   let count = 0;
+  let sliceStart = 0;
 
   async function add(
     list: Part['list'],
@@ -61,8 +62,9 @@ export async function splitSnapshot(snapshot: Snapshot): Promise<Publication> {
     { content = [], children = [], cover = null }: Partial<SentPart>,
   ): Promise<string> {
     checkLimit('parts', ++count);
-    if (count % PARTS_PER_TURN === 0) {
+    if (performance.now() - sliceStart > SLICE_MS) {
       await setImmediate();
+      sliceStart = performance.now();
     }
     const hash = hashOfJson(hashed);
     const items = content.length;

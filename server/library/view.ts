@@ -13,6 +13,7 @@ export interface SectionView extends Omit<Section, 'book' | 'runs'> {
 
 /** What one page shows. */
 export interface LibraryView extends Pick<Root, 'libraryName' | 'language'> {
+  revision: string;
   bookCount: number;
   quoteCount: number;
   page: PageName;

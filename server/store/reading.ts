@@ -9,6 +9,8 @@ import type { Db } from './tables';
 
 const TITLES_PER_QUERY = 100;
 
+const clipped = (text = '') => text.replace(/^(.{100}).+/su, '$1…');
+
 async function loadSections(
   db: Db,
   slug: string,
@@ -37,7 +39,10 @@ async function loadTitles(db: Db, slug: string, sections: Section[]) {
   while (openings.length > 0) {
     const batch = openings.splice(0, TITLES_PER_QUERY);
     for (const { book, ...section } of await loadSections(db, slug, batch)) {
-      const brief = book && { title: book.title, author: book.author };
+      const brief = book && {
+        title: clipped(book.title),
+        author: clipped(book.author),
+      };
       titles.push({ ...section, book: brief });
     }
   }
@@ -54,7 +59,7 @@ export function readPage(
   return snapshot.execute(async transaction => {
     const link = await transaction
       .selectFrom('shares')
-      .select('root')
+      .select(['root', 'revision'])
       .where('slug', '=', slug)
       .where(isLive)
       .executeTakeFirst();
@@ -67,6 +72,7 @@ export function readPage(
     const pages = paginate(chapters);
     const page = asked === 'index' ? asked : Math.min(asked, pages.length);
     return {
+      revision: link.revision!,
       libraryName: root.libraryName,
       language: root.language,
       bookCount: totals.books,

@@ -73,6 +73,12 @@ describe('with the heap capped at 512 MB', () => {
     expect(await whileReading(answer)).toMatchObject(tooLarge(limit));
   });
 
+  test('an object with countless fields is refused before it is parsed', async () => {
+    const body = `{${'"a":0,'.repeat(1000)}`;
+    const answer = await linkOn(server.url).write('PUT', '', body);
+    expect(answer.body.message).toBe('must not have so many fields');
+  });
+
   test('brackets and quote marks inside a text are no nesting', async () => {
     const quotes = [{ text: `\\"${'[{'.repeat(99)}\\`, kind: 'idea' }];
     expect((await linkOn(server.url).put({ quotes })).status).toBe(200);

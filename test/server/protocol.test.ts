@@ -167,7 +167,9 @@ describe('reading', () => {
     const [unknown, deleted, expired] = [1, 2, 3].map(() => linkOn(server.url));
     await deleted.put({ language: 'pt' });
     await deleted.delete();
-    await expired.put({ expiresAt: '2001-01-01T00:00:00.000Z' });
+    await expired.put();
+    const past = { revision: 2, expiresAt: '2001-01-01T00:00:00.000Z' };
+    expect((await expired.put(past)).status).toBe(200);
 
     const { html } = await unknown.get();
     expect(html).toContain('Page not found');

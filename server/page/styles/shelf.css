@@ -64,16 +64,25 @@
   -webkit-line-clamp: 2;
 }
 
+/* Widths go in tens, so that rows are whole pixels and never drift off their boards. */
 .shelf {
-  --cover: clamp(76px, 24vw, 136px);
+  --cover: 80px;
   --headroom: calc(var(--cover) / 5);
   --board-top: calc(var(--headroom) + var(--cover) * 1.5);
   --row: calc(var(--board-top) + 22px);
   margin: calc(var(--headroom) * -1) 0 clamp(24px, 5vw, 56px);
 }
 
-.shelf:has(li:nth-child(13)) {
-  --cover: clamp(72px, 19.5vw, 104px);
+@media (min-width: 375px) {
+  .shelf {
+    --cover: 100px;
+  }
+}
+
+@media (min-width: 832px) {
+  .shelf:not(:has(li:nth-child(13))) {
+    --cover: 130px;
+  }
 }
 
 /* The boards are a repeating background, so each row stands on one however the covers wrap. */
