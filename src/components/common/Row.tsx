@@ -17,6 +17,8 @@ export interface RowProps
   > {
   title: string;
   subtitle?: string;
+  /** The same words as they are drawn, when some of them are marked. */
+  marked?: { title: ReactNode; subtitle?: ReactNode };
   /** What a screen reader says, when it is more than the title and subtitle. */
   label?: string;
   icon?: IconName;
@@ -31,6 +33,7 @@ export interface RowProps
 export function Row({
   title,
   subtitle,
+  marked,
   icon,
   tone,
   leading,
@@ -43,11 +46,11 @@ export function Row({
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Stack fill>
         <AppText variant="strong" tone={tone === 'danger' ? tone : 'ink'}>
-          {title}
+          {marked?.title ?? title}
         </AppText>
         {!!subtitle && (
           <AppText variant="small" tone="muted">
-            {subtitle}
+            {marked?.subtitle ?? subtitle}
           </AppText>
         )}
       </Stack>

@@ -1,1 +1,53 @@
-export const search = {};
+export const search = {
+  field: 'Search',
+  hint: 'Quotes, books, characters',
+  preparing: 'Getting your notebook ready to search…',
+  found_one: '{{count, number}} result',
+  found_other: '{{count, number}} results',
+  shownOf: '{{shown, number}} of {{total, number}}',
+  showMore: 'Show more',
+  allTags: 'All tags',
+  groups: {
+    quotes: 'Quotes',
+    books: 'Books',
+    characters: 'Characters',
+    favorites: 'Favorites',
+    recent: 'Recent quotes',
+  },
+  more: {
+    quotes: 'Show more quotes',
+    books: 'Show more books',
+    characters: 'Show more characters',
+    favorites: 'Show more favorites',
+    recent: 'Show more recent quotes',
+  },
+  filters: {
+    kind: 'Kind',
+    tagId: 'Tag',
+    bookId: 'Book',
+    favorites: 'Favorites',
+  },
+  filterBy: {
+    kind: 'Filter by kind',
+    tagId: 'Filter by tag',
+    bookId: 'Filter by book',
+    favorites: 'Favorites only',
+  },
+  removeFilter: 'Remove filter: {{name}}',
+  clearFilters: 'Clear filters',
+  goneTag: 'Removed tag',
+  goneBook: 'Deleted book',
+  nothing: {
+    title: 'Nothing found for “{{text}}”',
+    noQuotes: 'No quotes match',
+    tryWords: 'Check the spelling, or try fewer words.',
+    tryFilters: 'Remove a filter to search more of your notebook.',
+    gone: 'The tag or book you filtered by is no longer in your notebook.',
+    suggestion: 'Search for “{{text}}”',
+  },
+  empty: {
+    title: 'No quotes yet',
+    message:
+      'Save a quote, and find it here by any of its words, its book or its tags.',
+  },
+};

@@ -1,1 +1,53 @@
-export const search = {};
+export const search = {
+  field: 'Buscar',
+  hint: 'Citas, libros, personajes',
+  preparing: 'Preparando tu cuaderno para buscar…',
+  found_one: '{{count, number}} resultado',
+  found_other: '{{count, number}} resultados',
+  shownOf: '{{shown, number}} de {{total, number}}',
+  showMore: 'Mostrar más',
+  allTags: 'Todas las etiquetas',
+  groups: {
+    quotes: 'Citas',
+    books: 'Libros',
+    characters: 'Personajes',
+    favorites: 'Favoritas',
+    recent: 'Citas recientes',
+  },
+  more: {
+    quotes: 'Mostrar más citas',
+    books: 'Mostrar más libros',
+    characters: 'Mostrar más personajes',
+    favorites: 'Mostrar más favoritas',
+    recent: 'Mostrar más citas recientes',
+  },
+  filters: {
+    kind: 'Tipo',
+    tagId: 'Etiqueta',
+    bookId: 'Libro',
+    favorites: 'Favoritas',
+  },
+  filterBy: {
+    kind: 'Filtrar por tipo',
+    tagId: 'Filtrar por etiqueta',
+    bookId: 'Filtrar por libro',
+    favorites: 'Solo favoritas',
+  },
+  removeFilter: 'Quitar el filtro: {{name}}',
+  clearFilters: 'Quitar los filtros',
+  goneTag: 'Etiqueta eliminada',
+  goneBook: 'Libro eliminado',
+  nothing: {
+    title: 'No se encontró nada para «{{text}}»',
+    noQuotes: 'Ninguna cita coincide',
+    tryWords: 'Revisa la ortografía o prueba con menos palabras.',
+    tryFilters: 'Quita algún filtro para ampliar la búsqueda.',
+    gone: 'La etiqueta o el libro del filtro ya no está en tu cuaderno.',
+    suggestion: 'Buscar «{{text}}»',
+  },
+  empty: {
+    title: 'Aún no hay citas',
+    message:
+      'Guarda una cita y encuéntrala aquí por cualquiera de sus palabras, su libro o sus etiquetas.',
+  },
+};

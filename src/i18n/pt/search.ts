@@ -1,1 +1,53 @@
-export const search = {};
+export const search = {
+  field: 'Buscar',
+  hint: 'Citações, livros, personagens',
+  preparing: 'Preparando seu caderno para a busca…',
+  found_one: '{{count, number}} resultado',
+  found_other: '{{count, number}} resultados',
+  shownOf: '{{shown, number}} de {{total, number}}',
+  showMore: 'Mostrar mais',
+  allTags: 'Todas as etiquetas',
+  groups: {
+    quotes: 'Citações',
+    books: 'Livros',
+    characters: 'Personagens',
+    favorites: 'Favoritas',
+    recent: 'Citações recentes',
+  },
+  more: {
+    quotes: 'Mostrar mais citações',
+    books: 'Mostrar mais livros',
+    characters: 'Mostrar mais personagens',
+    favorites: 'Mostrar mais favoritas',
+    recent: 'Mostrar mais citações recentes',
+  },
+  filters: {
+    kind: 'Tipo',
+    tagId: 'Etiqueta',
+    bookId: 'Livro',
+    favorites: 'Favoritas',
+  },
+  filterBy: {
+    kind: 'Filtrar por tipo',
+    tagId: 'Filtrar por etiqueta',
+    bookId: 'Filtrar por livro',
+    favorites: 'Só favoritas',
+  },
+  removeFilter: 'Remover o filtro: {{name}}',
+  clearFilters: 'Limpar os filtros',
+  goneTag: 'Etiqueta excluída',
+  goneBook: 'Livro excluído',
+  nothing: {
+    title: 'Nada encontrado para “{{text}}”',
+    noQuotes: 'Nenhuma citação encontrada',
+    tryWords: 'Confira a grafia ou tente com menos palavras.',
+    tryFilters: 'Remova algum filtro para ampliar a busca.',
+    gone: 'A etiqueta ou o livro do filtro não está mais no seu caderno.',
+    suggestion: 'Buscar “{{text}}”',
+  },
+  empty: {
+    title: 'Ainda não há citações',
+    message:
+      'Salve uma citação e encontre-a aqui por qualquer palavra, pelo livro ou pelas etiquetas.',
+  },
+};
