@@ -60,7 +60,7 @@ export interface Backup {
 export type RestoreMode = 'replace' | 'merge';
 export type Counts = Record<Exclude<Section, 'imports'>, number>;
 
-export const countBy = (count: (section: Section) => number): Counts => ({
+export const countBy = (count: (section: keyof Counts) => number): Counts => ({
   books: count('books'),
   quotes: count('quotes'),
   characters: count('characters'),

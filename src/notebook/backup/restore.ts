@@ -12,6 +12,18 @@ import {
 import type { BackupRows, RestoreMode } from './backup';
 import { rowsToMerge } from './merge';
 
+const READERS_OWN = [
+  'books',
+  'quotes',
+  'characters',
+  'lists',
+  'trash',
+] as const;
+
+/** Whether a replace would take anything away. */
+export const isWorthKeeping = (notebook: Notebook) =>
+  READERS_OWN.some(name => notebook[name].size > 0);
+
 /** The notebook as it is after taking in a backup. Replacing is merging into an empty one. */
 export function* restoredNotebook(
   notebook: Notebook,
@@ -31,7 +43,7 @@ export function* restoredNotebook(
   let rough = start;
   for (const [name, put] of Object.entries(content)) {
     rough = applyChange(rough, { [name]: { put } });
-    yield;
+    yield 0.5;
   }
   const mended = applyChange(rough, yield* mend(rough, context, start));
   return applyChange(mended, adoptLinks(notebook, shareLinks, mode, context));

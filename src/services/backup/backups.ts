@@ -1,5 +1,6 @@
 import type { RestoreMode } from '../../notebook/backup/backup';
 import type { FileSystem } from '../../types/files';
+import { stage } from '../../utils/pace';
 import type { WorkOptions } from '../../utils/work';
 import type { Core } from '../core';
 import { coversNeededBy, listJournal } from '../storage/journal';
@@ -30,10 +31,10 @@ export function createBackups(
     planBringBack: async (copy: ReplacedNotebook, options: WorkOptions = {}) =>
       planRestore(
         core,
-        await replacedSource(documents, copy, options),
-        options,
+        await replacedSource(documents, copy, stage(options, 0, 0.6)),
+        stage(options, 0.6, 1),
       ),
-    deleteAll: () => deleteAllData(core),
+    deleteAll: (options?: WorkOptions) => deleteAllData(core, options),
   };
 }
 

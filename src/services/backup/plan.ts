@@ -4,12 +4,14 @@ import {
   type Counts,
   type RestoreMode,
 } from '../../notebook/backup/backup';
+import { isWorthKeeping } from '../../notebook/backup/restore';
 import { readSettings } from '../../notebook/backup/rowReaders';
 import {
   applyChange,
   changeBetween,
   type Receipt,
 } from '../../notebook/change';
+import { linksGainingContent } from '../../notebook/links/gaining';
 import { linksTakenDown } from '../../notebook/links/restore';
 import type { Notebook, RuleContext } from '../../notebook/notebook';
 import type { Row, Table } from '../../notebook/table';
@@ -31,6 +33,11 @@ import { dropOldestReplaced, keepReplaced } from './replacedNotebooks';
 
 export type RestoreCore = Core<'documents' | 'clock'>;
 
+export interface RestoreOutcome extends Receipt {
+  /** The notebook was replaced, but the settings that came with it could not be written. */
+  settingsFailed: boolean;
+}
+
 /** What a restore would do. Nothing is written until `commit`. */
 export interface RestorePlan extends Receipt {
   mode: RestoreMode;
@@ -39,8 +46,10 @@ export interface RestorePlan extends Receipt {
   /** Rows that it has, and that the restore writes over. */
   updated: Counts;
   linksTakenDown: ShareLink[];
+  /** The live links whose pages would show more. A replace leaves none live. */
+  linksGaining: ShareLink[];
   /** All or nothing. Edits made since the plan are taken into account. */
-  commit(options?: WorkOptions): Promise<Receipt>;
+  commit(options?: WorkOptions): Promise<RestoreOutcome>;
 }
 
 /** Where a restore takes the notebook from. */
@@ -54,14 +63,6 @@ export interface RestoreSource {
   /** Runs once the restore is written. */
   release?(): Promise<void>;
 }
-
-const WORTH_KEEPING = [
-  'books',
-  'quotes',
-  'characters',
-  'lists',
-  'trash',
-] as const;
 
 function countArrivals({ before, after }: Receipt, wasThere: boolean): Counts {
   return countBy(section => {
@@ -82,7 +83,7 @@ async function commitRestore(
   source: RestoreSource,
   planned: Receipt,
   options: WorkOptions,
-): Promise<Receipt> {
+): Promise<RestoreOutcome> {
   const replacing = source.mode === 'replace';
   const newFiles: string[] = [];
 
@@ -109,7 +110,7 @@ async function commitRestore(
             signal: options.signal,
           }),
     );
-    if (replacing && WORTH_KEEPING.some(name => before[name].size > 0)) {
+    if (replacing && isWorthKeeping(before)) {
       const details = {
         replacedAt: context.now,
         settings: readSettings(settings.get()),
@@ -136,30 +137,42 @@ async function commitRestore(
       }
       throw error;
     });
+  let settingsFailed = false;
   if (replacing) {
     // The notebook is restored, so nothing from here on may report that it was not.
-    await settings
+    settingsFailed = await settings
       .update({
         libraryName: undefined,
         lastBookId: undefined,
         ...source.settings,
       })
-      .catch(() => {});
+      .then(
+        () => false,
+        () => true,
+      );
     await source.release?.().catch(() => {});
     await dropOldestReplaced(documents).catch(() => {});
   }
   options.onProgress?.(1);
-  return receipt;
+  return { ...receipt, settingsFailed };
 }
 
 export async function planRestore(
   core: RestoreCore,
   source: RestoreSource,
-  { signal }: WorkOptions,
+  options: WorkOptions,
 ): Promise<RestorePlan> {
   const before = core.store.get();
   const context = ruleContext(core.platform.clock);
-  const after = await runInSlices(source.restore(before, context), { signal });
+  const after = await runInSlices(
+    source.restore(before, context),
+    stage(options, 0, 0.8),
+  );
+  const linksGaining = await runInSlices(
+    linksGainingContent(before, after, context.now),
+    { signal: options.signal },
+  );
+  options.onProgress?.(1);
   const planned = { before, after };
   return {
     ...planned,
@@ -168,6 +181,7 @@ export async function planRestore(
     updated: countArrivals(planned, true),
     linksTakenDown:
       source.mode === 'replace' ? linksTakenDown(before, source.links) : [],
-    commit: (options = {}) => commitRestore(core, source, planned, options),
+    linksGaining,
+    commit: (saving = {}) => commitRestore(core, source, planned, saving),
   };
 }
