@@ -1,4 +1,79 @@
 export const backup = {
+  nothing: 'No quotes and no books',
+  export: {
+    title: 'Export backup',
+    last: 'Last backup: {{date}}',
+    never: 'No backup yet',
+    writing: 'Preparing your backup…',
+    done: 'Backup exported',
+    coversLeftOut_one:
+      '{{count, number}} cover was unreadable or too large, so it was left out. Everything else is in the backup.',
+    coversLeftOut_other:
+      '{{count, number}} covers were unreadable or too large, so they were left out. Everything else is in the backup.',
+  },
+  import: {
+    title: 'Import backup',
+    hint: 'Merge it, or replace this notebook',
+    reading: 'Reading the backup…',
+    holds: 'In this backup',
+    how: 'What to do with it',
+    comparing: 'Comparing with your notebook…',
+  },
+  counts: {
+    quotes: 'Quotes',
+    books: 'Books',
+    covers: 'Covers',
+    characters: 'Characters',
+    tags: 'Tags',
+    lists: 'Lists',
+    shareLinks: 'Links',
+  },
+  merge: {
+    title: 'Merge',
+    hint: 'Keeps what you have and adds what’s missing. Where both have the same item, the newer one wins.',
+    action: 'Merge into my notebook',
+    saving: 'Merging…',
+    done: 'Backup merged',
+    added: 'Added',
+    updated: 'Updated',
+    nothingNew: 'Your notebook already had everything in this backup.',
+  },
+  replace: {
+    title: 'Replace',
+    hint: 'Your notebook and settings become those of the backup.',
+    action: 'Replace my notebook',
+    question: 'Replace your notebook?',
+    kept: 'The notebook you have now is set aside, and you can bring it back from Settings.',
+    saving: 'Restoring your notebook…',
+    done: 'Notebook restored',
+    settingsFailed:
+      'Its settings couldn’t be saved. Check the theme, the language, the reminder and your library’s name.',
+  },
+  links: {
+    takenDown_one:
+      'This link will be taken down, and its page will stop opening: {{names}}.',
+    takenDown_other:
+      'These links will be taken down, and their pages will stop opening: {{names}}.',
+    waiting_one:
+      '{{count, number}} link came with it. It publishes nothing until you confirm it in Share links.',
+    waiting_other:
+      '{{count, number}} links came with it. They publish nothing until you confirm them in Share links.',
+    review: 'Review links',
+  },
+  bringBack: {
+    title: 'Bring back a notebook',
+    replacedOn: 'Replaced on {{date}}',
+  },
+  deleteAll: {
+    title: 'Delete all data',
+    question: 'Delete all data?',
+    message:
+      'Every quote, book and cover is erased from this phone, along with Recently deleted and any replaced notebook. This can’t be undone.',
+    noBackup: 'You haven’t exported a backup.',
+    action: 'Delete everything',
+    deleting: 'Deleting everything…',
+    done: 'All data deleted',
+  },
   rows: {
     books: 'Book {{position, number}}',
     quotes: 'Quote {{position, number}}',

@@ -6,9 +6,11 @@ import { covers } from './covers';
 import { dictation } from './dictation';
 import { editor } from './editor';
 import { exporting } from './exporting';
+import { exportSheet } from './exportSheet';
 import { home } from './home';
 import { image } from './image';
 import { importing } from './importing';
+import { importScreen } from './importScreen';
 import { library } from './library';
 import { links } from './links';
 import { lists } from './lists';
@@ -31,9 +33,11 @@ export const en = {
   dictation,
   editor,
   exporting,
+  exportSheet,
   home,
   image,
   importing,
+  importScreen,
   library,
   links,
   lists,

@@ -1,4 +1,79 @@
 export const backup = {
+  nothing: 'Sin citas ni libros',
+  export: {
+    title: 'Exportar copia de seguridad',
+    last: 'Última copia: {{date}}',
+    never: 'Aún no has hecho ninguna',
+    writing: 'Preparando tu copia de seguridad…',
+    done: 'Copia de seguridad exportada',
+    coversLeftOut_one:
+      '{{count, number}} portada no se pudo leer o era demasiado grande, y quedó fuera. Todo lo demás está en la copia.',
+    coversLeftOut_other:
+      '{{count, number}} portadas no se pudieron leer o eran demasiado grandes, y quedaron fuera. Todo lo demás está en la copia.',
+  },
+  import: {
+    title: 'Importar copia de seguridad',
+    hint: 'Combínala o reemplaza este cuaderno',
+    reading: 'Leyendo la copia de seguridad…',
+    holds: 'En esta copia',
+    how: 'Qué hacer con ella',
+    comparing: 'Comparando con tu cuaderno…',
+  },
+  counts: {
+    quotes: 'Citas',
+    books: 'Libros',
+    covers: 'Portadas',
+    characters: 'Personajes',
+    tags: 'Etiquetas',
+    lists: 'Listas',
+    shareLinks: 'Enlaces',
+  },
+  merge: {
+    title: 'Combinar',
+    hint: 'Conserva lo que tienes y añade lo que falta. Si algo está en ambos, queda lo más reciente.',
+    action: 'Combinar con mi cuaderno',
+    saving: 'Combinando…',
+    done: 'Copia de seguridad combinada',
+    added: 'Añadido',
+    updated: 'Actualizado',
+    nothingNew: 'Tu cuaderno ya tenía todo lo de esta copia.',
+  },
+  replace: {
+    title: 'Reemplazar',
+    hint: 'Tu cuaderno y tus ajustes pasan a ser los de la copia.',
+    action: 'Reemplazar mi cuaderno',
+    question: '¿Reemplazar tu cuaderno?',
+    kept: 'El cuaderno que tienes ahora se guarda aparte, y puedes recuperarlo desde Ajustes.',
+    saving: 'Restaurando tu cuaderno…',
+    done: 'Cuaderno restaurado',
+    settingsFailed:
+      'No se pudieron guardar sus ajustes. Revisa el tema, el idioma, el recordatorio y el nombre de tu biblioteca.',
+  },
+  links: {
+    takenDown_one:
+      'Este enlace se retirará y su página dejará de abrirse: {{names}}.',
+    takenDown_other:
+      'Estos enlaces se retirarán y sus páginas dejarán de abrirse: {{names}}.',
+    waiting_one:
+      'Incluye {{count, number}} enlace. No publicará nada hasta que lo confirmes en Enlaces compartidos.',
+    waiting_other:
+      'Incluye {{count, number}} enlaces. No publicarán nada hasta que los confirmes en Enlaces compartidos.',
+    review: 'Revisar enlaces',
+  },
+  bringBack: {
+    title: 'Recuperar un cuaderno',
+    replacedOn: 'Reemplazado el {{date}}',
+  },
+  deleteAll: {
+    title: 'Eliminar todos los datos',
+    question: '¿Eliminar todos los datos?',
+    message:
+      'Todas las citas, los libros y las portadas se borran de este teléfono, junto con lo eliminado recientemente y los cuadernos reemplazados. No se puede deshacer.',
+    noBackup: 'No has exportado ninguna copia de seguridad.',
+    action: 'Eliminar todo',
+    deleting: 'Eliminando todo…',
+    done: 'Se eliminaron todos los datos',
+  },
   rows: {
     books: 'El libro {{position, number}}',
     quotes: 'La cita {{position, number}}',

@@ -1,4 +1,79 @@
 export const backup = {
+  nothing: 'Sem citações nem livros',
+  export: {
+    title: 'Exportar backup',
+    last: 'Último backup: {{date}}',
+    never: 'Nenhum backup ainda',
+    writing: 'Preparando seu backup…',
+    done: 'Backup exportado',
+    coversLeftOut_one:
+      '{{count, number}} capa estava ilegível ou era grande demais e ficou de fora. Todo o resto está no backup.',
+    coversLeftOut_other:
+      '{{count, number}} capas estavam ilegíveis ou eram grandes demais e ficaram de fora. Todo o resto está no backup.',
+  },
+  import: {
+    title: 'Importar backup',
+    hint: 'Mescle ou substitua este caderno',
+    reading: 'Lendo o backup…',
+    holds: 'Neste backup',
+    how: 'O que fazer com ele',
+    comparing: 'Comparando com seu caderno…',
+  },
+  counts: {
+    quotes: 'Citações',
+    books: 'Livros',
+    covers: 'Capas',
+    characters: 'Personagens',
+    tags: 'Etiquetas',
+    lists: 'Listas',
+    shareLinks: 'Links',
+  },
+  merge: {
+    title: 'Mesclar',
+    hint: 'Mantém o que você tem e adiciona o que falta. Se algo estiver nos dois, fica o mais recente.',
+    action: 'Mesclar com meu caderno',
+    saving: 'Mesclando…',
+    done: 'Backup mesclado',
+    added: 'Adicionado',
+    updated: 'Atualizado',
+    nothingNew: 'Seu caderno já tinha tudo o que há neste backup.',
+  },
+  replace: {
+    title: 'Substituir',
+    hint: 'Seu caderno e seus ajustes passam a ser os do backup.',
+    action: 'Substituir meu caderno',
+    question: 'Substituir seu caderno?',
+    kept: 'O caderno que você tem agora fica guardado, e você pode recuperá-lo em Ajustes.',
+    saving: 'Restaurando seu caderno…',
+    done: 'Caderno restaurado',
+    settingsFailed:
+      'Não foi possível salvar os ajustes dele. Confira o tema, o idioma, o lembrete e o nome da sua biblioteca.',
+  },
+  links: {
+    takenDown_one:
+      'Este link sairá do ar, e a página dele deixará de abrir: {{names}}.',
+    takenDown_other:
+      'Estes links sairão do ar, e as páginas deles deixarão de abrir: {{names}}.',
+    waiting_one:
+      'Veio junto {{count, number}} link. Ele não publica nada até você confirmá-lo em Links compartilhados.',
+    waiting_other:
+      'Vieram junto {{count, number}} links. Eles não publicam nada até você confirmá-los em Links compartilhados.',
+    review: 'Revisar links',
+  },
+  bringBack: {
+    title: 'Recuperar um caderno',
+    replacedOn: 'Substituído em {{date}}',
+  },
+  deleteAll: {
+    title: 'Excluir todos os dados',
+    question: 'Excluir todos os dados?',
+    message:
+      'Todas as citações, os livros e as capas são apagados deste celular, junto com os itens excluídos recentemente e os cadernos substituídos. Não dá para desfazer.',
+    noBackup: 'Você não exportou nenhum backup.',
+    action: 'Excluir tudo',
+    deleting: 'Excluindo tudo…',
+    done: 'Todos os dados foram excluídos',
+  },
   rows: {
     books: 'O livro {{position, number}}',
     quotes: 'A citação {{position, number}}',

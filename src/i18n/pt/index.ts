@@ -7,9 +7,11 @@ import { covers } from './covers';
 import { dictation } from './dictation';
 import { editor } from './editor';
 import { exporting } from './exporting';
+import { exportSheet } from './exportSheet';
 import { home } from './home';
 import { image } from './image';
 import { importing } from './importing';
+import { importScreen } from './importScreen';
 import { library } from './library';
 import { links } from './links';
 import { lists } from './lists';
@@ -32,9 +34,11 @@ export const pt: Translations = {
   dictation,
   editor,
   exporting,
+  exportSheet,
   home,
   image,
   importing,
+  importScreen,
   library,
   links,
   lists,
