@@ -4,6 +4,14 @@ import DateTimePicker, {
 import { lightFormat } from 'date-fns/lightFormat';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
+import {
+  DARK_THEME,
+  LIGHT_THEME,
+  RADIUS,
+  SPACE,
+  TOUCH_TARGET,
+  TYPE,
+} from '../../constants/theme';
 import type { TimePickerProps } from '../../types/device';
 
 /** On a day in mid-January, when no clock change skips an hour. */
@@ -38,6 +46,7 @@ export function PhoneTimePicker({
   }
 
   // Android's picker is a dialog, so it needs a button to open it.
+  const { colors } = dark ? DARK_THEME : LIGHT_THEME;
   const is24Hour = uses24HourClock();
   const text = picker.value.toLocaleTimeString(language, {
     hour: 'numeric',
@@ -50,25 +59,21 @@ export function PhoneTimePicker({
       accessibilityLabel={accessibilityLabel}
       accessibilityValue={{ text }}
       onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour })}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: pressed ? colors.divider : colors.inset },
+      ]}
     >
-      <Text style={[styles.time, dark ? styles.onDark : styles.onLight]}>
-        {text}
-      </Text>
+      <Text style={[TYPE.strong, { color: colors.ink }]}>{text}</Text>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 48,
+    minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: 16,
-    borderRadius: 12,
-    backgroundColor: 'rgba(118, 118, 128, 0.2)',
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.lg,
   },
-  pressed: { opacity: 0.7 },
-  time: { fontFamily: 'Inter-Medium', fontSize: 16 },
-  onDark: { color: 'white' },
-  onLight: { color: 'black' },
 });
