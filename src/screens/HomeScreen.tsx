@@ -1,22 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   EmptyState,
   IconButton,
-  Inline,
   Screen,
   ScrollingBody,
-  showToast,
 } from '../components/common';
+import { DailyOrShuffled } from '../components/home/DailyOrShuffled';
 import { DraftNotice } from '../components/home/DraftNotice';
-import { FeaturedQuote } from '../components/home/FeaturedQuote';
 import { AddQuoteButton } from '../components/quote/AddQuoteButton';
 import { useServices } from '../context/ServicesContext';
-import { useNotebook, useQuote } from '../hooks/useNotebook';
+import { useNotebook } from '../hooks/useNotebook';
 import { useObserved } from '../hooks/useObserved';
-import type { Id } from '../types/model';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -37,12 +33,12 @@ export function HomeScreen() {
         )
       }
     >
-      <ScrollingBody>
-        <DraftNotice />
-        {hasQuotes ? (
-          // A new day's quote takes over from whatever was shuffled to.
-          <DailyOrShuffled key={dailyId} dailyId={dailyId} />
-        ) : (
+      {hasQuotes ? (
+        // A new day's quote takes over from whatever was shuffled to.
+        <DailyOrShuffled key={dailyId} dailyId={dailyId} />
+      ) : (
+        <ScrollingBody>
+          <DraftNotice />
           <EmptyState
             icon="format-quote-open"
             title={t('home.empty.title')}
@@ -58,56 +54,9 @@ export function HomeScreen() {
               onPress={() => navigation.navigate('Import')}
             />
           </EmptyState>
-        )}
-      </ScrollingBody>
+        </ScrollingBody>
+      )}
       <AddQuoteButton />
     </Screen>
-  );
-}
-
-function DailyOrShuffled({ dailyId }: { dailyId?: Id }) {
-  const { t } = useTranslation();
-  const { dailyQuote } = useServices();
-  const [shuffledId, setShuffledId] = useState<Id>();
-  const daily = useQuote(dailyId);
-  const shown = useQuote(shuffledId) ?? daily;
-
-  function shuffle() {
-    const nextId = dailyQuote.shuffle(shown?.id);
-    if (nextId === shown?.id) {
-      showToast(t('home.onlyOne'), { tone: 'link' });
-    }
-    setShuffledId(nextId);
-  }
-
-  return (
-    <>
-      {shown ? (
-        <FeaturedQuote quote={shown} isDaily={shown === daily} />
-      ) : (
-        <EmptyState
-          icon="weather-sunset"
-          title={t('home.allLeftOut.title')}
-          message={t('home.allLeftOut.message')}
-        />
-      )}
-      <Inline gap="sm">
-        <ActionButton
-          grow
-          look="soft"
-          icon="shuffle-variant"
-          label={t('home.shuffle')}
-          onPress={shuffle}
-        />
-        {daily && shown !== daily && (
-          <IconButton
-            icon="weather-sunset-up"
-            tone="link"
-            label={t('home.backToDaily')}
-            onPress={() => setShuffledId(undefined)}
-          />
-        )}
-      </Inline>
-    </>
   );
 }

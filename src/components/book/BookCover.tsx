@@ -35,7 +35,14 @@ export function BookCover({
         />
       ) : (
         <View style={[styles.cloth, { borderLeftWidth: width / 16 }]}>
-          <Lettering title={title} width={width} />
+          <View
+            style={[
+              styles.plate,
+              width >= NARROWEST_WITH_TITLE && styles.tooled,
+            ]}
+          >
+            <Lettering title={title} width={width} />
+          </View>
         </View>
       )}
     </View>
@@ -46,17 +53,13 @@ function Lettering({ title, width }: { title: string; width: number }) {
   const fitsTitle = width >= NARROWEST_WITH_TITLE;
   const longestWord = Math.max(...title.split(' ').map(word => word.length));
   const fontSize = fitsTitle
-    ? (width * 1.2) / Math.min(Math.max(longestWord, 8), 14)
+    ? (width * 1.08) / Math.min(Math.max(longestWord, 8), 14)
     : width / 2;
   return (
     <Text
       allowFontScaling={false}
       numberOfLines={6}
-      style={[
-        styles.lettering,
-        fitsTitle && styles.raised,
-        { fontSize, lineHeight: fontSize * 1.25 },
-      ]}
+      style={[styles.lettering, { fontSize, lineHeight: fontSize * 1.25 }]}
     >
       {fitsTitle ? title : initialOf(title)}
     </Text>
@@ -69,16 +72,16 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     boxShadow: '0 2px 6px rgba(0, 0, 0, 0.28)',
   },
-  cloth: {
-    flex: 1,
-    justifyContent: 'center',
-    paddingHorizontal: '7%',
-    borderColor: 'rgba(0, 0, 0, 0.22)',
-  },
+  cloth: { flex: 1, padding: '6%', borderColor: 'rgba(0, 0, 0, 0.22)' },
+  plate: { flex: 1, justifyContent: 'center', paddingHorizontal: 2 },
   lettering: {
     fontFamily: FONTS.serifBold,
     color: DARK_PALETTE.onFilled,
     textAlign: 'center',
   },
-  raised: { marginBottom: '20%' },
+  tooled: {
+    paddingBottom: '16%',
+    borderWidth: 1,
+    borderColor: 'rgba(255, 255, 255, 0.28)',
+  },
 });

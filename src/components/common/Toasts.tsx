@@ -29,16 +29,17 @@ interface ToastCardProps {
 const GLANCE_MS = 2500;
 const READ_AND_ACT_MS = 8000;
 
+let hiding: ReturnType<typeof setTimeout> | undefined;
+
 export function showToast(
   text: string,
   options: Omit<ToastCardProps, 'text'> = {},
 ) {
-  Toast.show({
-    type: 'card',
-    props: { text, ...options },
-    visibilityTime:
-      options.action || options.tone === 'danger' ? READ_AND_ACT_MS : GLANCE_MS,
-  });
+  const lingers = options.action || options.tone === 'danger';
+  // The library resets its own timer a render too late: the last toast's could hide this one's Undo.
+  clearTimeout(hiding);
+  hiding = setTimeout(Toast.hide, lingers ? READ_AND_ACT_MS : GLANCE_MS);
+  Toast.show({ type: 'card', props: { text, ...options }, autoHide: false });
 }
 
 const CONFIG: ToastConfig = {

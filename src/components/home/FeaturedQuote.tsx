@@ -65,7 +65,6 @@ export function FeaturedQuote({ quote, isDaily }: FeaturedQuoteProps) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  // It fills the screen, so that Shuffle stays under the thumb from one quote to the next.
   card: { flexGrow: 1, padding: SPACE.lg, gap: SPACE.md },
   top: { justifyContent: 'space-between' },
   heading: { flexShrink: 1 },
