@@ -5,6 +5,7 @@ import type { FileSystem } from '../src/types/files';
 import { hostApp, type AppHost } from './browser/appHost';
 import { DevPanel } from './browser/DevPanel';
 import { loadFonts } from './browser/fonts';
+import { scaleText } from './browser/textScale';
 import {
   createBrowserPlatform,
   type BrowserControls,
@@ -12,7 +13,8 @@ import {
 
 declare global {
   /** What browser tests, screenshots and benchmarks drive. */
-  var device: AppHost & BrowserControls & { documents: FileSystem };
+  var device: AppHost &
+    BrowserControls & { documents: FileSystem; scaleText: typeof scaleText };
 }
 
 async function start() {
@@ -37,7 +39,12 @@ async function start() {
   createRoot(document.getElementById('panel')!).render(
     <DevPanel host={host} controls={controls} />,
   );
-  window.device = { ...host, ...controls, documents: platform.documents };
+  window.device = {
+    ...host,
+    ...controls,
+    documents: platform.documents,
+    scaleText,
+  };
 }
 
 start();

@@ -60,6 +60,12 @@ export function hostApp(element: HTMLElement, platform: Platform) {
     loadSample: () => load(sampleNotebook(platform.clock.now())),
     loadGenerated: (quotes: number, seed = 1) =>
       load(generateNotebook({ quotes, seed })),
+    damageFiles: () =>
+      whileClosed(async () => {
+        for (const { name } of await platform.documents.list('notebook')) {
+          await platform.documents.write(`notebook/${name}`, btoa('damaged'));
+        }
+      }),
     /** The notebook as it is on disk. */
     read: () =>
       whileClosed(async store =>

@@ -14,6 +14,8 @@ export interface Tour {
   notebook: 'empty' | 'sample';
   /** Added to the app's address. */
   query?: string;
+  /** Only such a tour may call the share server. */
+  publishes?: boolean;
   walk(guide: Guide): Promise<void>;
 }
 

@@ -19,6 +19,8 @@ afterEach(async () => {
 
 afterAll(() => browser.close());
 
+export const theBrowser = () => browser;
+
 /** A fresh install, holding these rows or the 'sample' notebook. Any console error fails the test. */
 export async function openApp(notebook?, { query = '', ...options } = {}) {
   const phone = await openPhone(browser, process.env.APP_URL + query, {
@@ -41,3 +43,15 @@ export async function openApp(notebook?, { query = '', ...options } = {}) {
     stored: () => page.evaluate(() => device.read()),
   };
 }
+
+/** A recycling list keeps its rows in any order in the page, so go by where they show. */
+export const labelsFromTop = controls =>
+  controls.evaluateAll(all =>
+    all
+      .map(control => ({
+        label: control.ariaLabel,
+        box: control.getBoundingClientRect(),
+      }))
+      .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
+      .map(({ label }) => label),
+  );

@@ -1,0 +1,7 @@
+import { captureTours } from './capture';
+import { libraryTours } from './library';
+import { settingsTours } from './settings';
+
+export const TOURS = [captureTours, libraryTours, settingsTours].flatMap(
+  tours => Object.entries(tours),
+);
