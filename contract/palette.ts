@@ -5,6 +5,7 @@ const IN_BOTH_THEMES = {
   onFilled: '#FFFFFF',
   destructive: '#E11D48',
   outline: '#718096',
+  gold: '#D97706',
 };
 
 /** Every text colour reaches a contrast of 4.79 on canvas, panel and inset. */

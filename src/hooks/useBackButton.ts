@@ -1,19 +1,17 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's back button for as long as there is a handler. */
+/** Takes over Android's back button for as long as there is a handler. The latest to do so wins. */
 export function useBackButton(onBack: (() => void) | undefined) {
+  const active = !!onBack && Platform.OS === 'android';
+  const handle = useEffectEvent(() => {
+    onBack?.();
+    return true;
+  });
   useEffect(() => {
-    if (!onBack || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onBack();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onBack]);
+    const subscription = active
+      ? BackHandler.addEventListener('hardwareBackPress', () => handle())
+      : undefined;
+    return () => subscription?.remove();
+  }, [active]);
 }

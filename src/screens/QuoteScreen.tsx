@@ -13,6 +13,7 @@ import {
   ScrollingBody,
   Section,
   showToast,
+  Stack,
   SwitchRow,
 } from '../components/common';
 import { QuotePanel } from '../components/quote/QuotePanel';
@@ -83,15 +84,16 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>) {
     <Screen title={t('quote.title')} actions={actions}>
       <ScrollingBody>
         <QuotePanel quote={quote} />
-        <Inline gap="sm" wrap>
-          <ActionButton
-            grow
-            icon="image-outline"
-            label={t('quote.shareImage')}
-            onPress={() => navigation.navigate('QuoteImage', { quoteId })}
-          />
-          <ActionButton
-            look="soft"
+        <Inline gap="sm">
+          <Stack fill>
+            <ActionButton
+              icon="image-outline"
+              label={t('quote.shareImage')}
+              onPress={() => navigation.navigate('QuoteImage', { quoteId })}
+            />
+          </Stack>
+          <IconButton
+            tone="link"
             icon="content-copy"
             label={t('quote.copy')}
             onPress={copy}

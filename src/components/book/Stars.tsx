@@ -16,7 +16,7 @@ export function Stars({ rating }: { rating: number }) {
         <Glyph
           key={star}
           name={star <= rating ? 'star' : 'star-outline'}
-          tone="caution"
+          tone="gold"
           size={18}
         />
       ))}
@@ -42,7 +42,7 @@ export function RatingField({ rating, onChange }: RatingFieldProps) {
             aria-checked={star === rating}
             label={t('books.stars', { count: star })}
             icon={star <= rating ? 'star' : 'star-outline'}
-            tone={star <= rating ? 'caution' : 'outline'}
+            tone={star <= rating ? 'gold' : 'outline'}
             size={32}
             onPress={() => onChange(star === rating ? 0 : star)}
           />

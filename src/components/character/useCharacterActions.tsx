@@ -46,7 +46,7 @@ export function useCharacterActions(character: Character) {
       ? (await chooseBook(t('characters.link.action'), others))?.id
       : tell({
           title: t('characters.link.none'),
-          message: t('common.errors.needSameSeries'),
+          message: t('characters.link.how'),
         });
   }
 

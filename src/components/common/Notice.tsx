@@ -26,7 +26,10 @@ export function Notice({
   tone = 'link',
   action,
 }: NoticeProps) {
-  const backgroundColor = wash(useTheme().colors[tone]);
+  // A wash of the light theme's caution would be a muddy brown.
+  const backgroundColor = wash(
+    useTheme().colors[tone === 'caution' ? 'gold' : tone],
+  );
   useAnnouncement(tone === 'link' ? undefined : text);
   return (
     <View style={[styles.notice, { backgroundColor }]}>

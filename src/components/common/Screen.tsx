@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {
   HEADER_HEIGHT,
   MAX_BAR_TEXT_SCALE,
@@ -19,7 +23,7 @@ interface ScreenProps {
   /** A tab has a large title, a page a way back, and an editor a way to cancel. */
   kind?: 'tab' | 'page' | 'editor';
   actions?: ReactNode;
-  /** Stays under the scrolling content. */
+  /** Stays under the scrolling content and, in an editor, above the keyboard. */
   footer?: ReactNode;
 }
 
@@ -35,6 +39,7 @@ export function Screen({
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const isTab = kind === 'tab';
   return (
     <SafeAreaView edges={isTab ? TAB_EDGES : undefined} style={styles.screen}>
@@ -62,7 +67,15 @@ export function Screen({
         </Inline>
       </Inline>
       <Stack fill>{children}</Stack>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <KeyboardStickyView
+          enabled={kind === 'editor'}
+          offset={{ opened: insets.bottom }}
+          style={styles.footer}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
     </SafeAreaView>
   );
 }
@@ -84,5 +97,6 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: 12,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
+    backgroundColor: colors.canvas,
   },
 }));

@@ -134,8 +134,8 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   header: {
     justifyContent: 'space-between',
+    padding: SPACE.xs,
     paddingLeft: SPACE.md,
-    paddingRight: SPACE.xs,
   },
   padded: { gap: SPACE.md, padding: SPACE.md, paddingTop: SPACE.sm },
 }));

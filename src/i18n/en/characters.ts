@@ -16,6 +16,7 @@ export const characters = {
   link: {
     action: 'Link to another book',
     none: 'No other book to link',
+    how: 'A character is shared only within a series. Give another book the same series name, then link it here.',
   },
   unlink: {
     action: 'Remove from a book',

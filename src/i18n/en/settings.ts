@@ -25,7 +25,7 @@ export const settings = {
     leaves: 'What leaves your phone, and when',
     covers: {
       title: 'Cover searches',
-      text: 'A book’s title goes to Open Library as you type it. When you ask for missing covers, its author goes too.',
+      text: 'A book’s title goes to Open Library as you type it, or when you ask for its cover.',
     },
     links: {
       title: 'Links that you publish',

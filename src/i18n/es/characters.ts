@@ -15,6 +15,7 @@ export const characters = {
   link: {
     action: 'Vincular a otro libro',
     none: 'No hay otro libro que vincular',
+    how: 'Un personaje solo se comparte dentro de una serie. Ponle a otro libro el mismo nombre de serie y vincúlalo aquí.',
   },
   unlink: {
     action: 'Quitar de un libro',

@@ -25,7 +25,7 @@ export const settings = {
     leaves: 'Qué sale de tu teléfono y cuándo',
     covers: {
       title: 'Búsquedas de portadas',
-      text: 'El título de un libro se envía a Open Library mientras lo escribes. Si pides las portadas que faltan, también el autor.',
+      text: 'El título de un libro se envía a Open Library mientras lo escribes o cuando pides su portada.',
     },
     links: {
       title: 'Los enlaces que publicas',

@@ -16,6 +16,7 @@ export const characters = {
   link: {
     action: 'Vincular a outro livro',
     none: 'Não há outro livro para vincular',
+    how: 'Um personagem só é compartilhado dentro de uma série. Dê a outro livro o mesmo nome de série e vincule-o aqui.',
   },
   unlink: {
     action: 'Remover de um livro',

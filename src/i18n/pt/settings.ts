@@ -25,7 +25,7 @@ export const settings = {
     leaves: 'O que sai do seu celular, e quando',
     covers: {
       title: 'Buscas de capas',
-      text: 'O título de um livro vai para a Open Library enquanto você digita. Se você pedir as capas que faltam, o autor também vai.',
+      text: 'O título de um livro vai para a Open Library enquanto você digita ou quando pede a capa.',
     },
     links: {
       title: 'Os links que você publica',
