@@ -12,7 +12,11 @@ const mark = (text: string, typed: string) => (
 );
 
 export function FoundBook({ book, typed }: { book: Book; typed: string }) {
-  const subtitle = dotted(book.author, book.seriesName);
+  const { author, seriesName = '' } = book;
+  const subtitle = dotted(
+    author,
+    marksIn(seriesName, typed).length > 0 && seriesName,
+  );
   return (
     <RowGroup>
       <BookRow

@@ -20,5 +20,5 @@ export function Marked({ text, marks }: Snippet) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  mark: { color: colors.onFilled, backgroundColor: colors.filled },
+  mark: { color: colors.ink, backgroundColor: `${colors.accent}66` },
 }));

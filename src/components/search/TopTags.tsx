@@ -11,7 +11,7 @@ interface TopTagsProps {
   onChangeFilters(filters: SearchFilters): void;
 }
 
-const MOST_CHIPS = 8;
+const MOST_CHIPS = 6;
 
 /** The most used tags, each a filter, and the way to all the others. */
 export const TopTags = memo(({ notebook, onChangeFilters }: TopTagsProps) => {
