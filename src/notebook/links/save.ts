@@ -10,34 +10,45 @@ import type { Notebook } from '../notebook';
 import { newAddress } from './address';
 import { isDeleting, isExpired, isLive } from './state';
 import { currentGuard } from './stop';
-import { termsOf } from './terms';
+import { keptGuard, termsOf } from './terms';
 
 /** A new id saves a new link. */
 export interface LinkInput extends LinkChoices {
   id: Id;
 }
 
-/** Why these choices can't be saved, by field. */
-export function linkProblems(
+export const stopPageProblem = (page: string | number): Message | undefined =>
+  /^\d{1,9}$/.test(String(page).trim())
+    ? undefined
+    : { key: 'links.errors.badPage' };
+
+/** Why these choices can't be saved, if they can't. */
+export function linkProblem(
   notebook: Notebook,
   { id, recipientLabel, scope, scopeIds, stopAt, expiresOn }: LinkInput,
   today: Day,
-): { [Field in keyof LinkChoices]?: Message } {
+): Message | undefined {
   const old = notebook.shareLinks.get(id);
   const when = (wrong: boolean | undefined, key: Message['key']) =>
     wrong ? { key } : undefined;
-  const isPage = (page: number) => Number.isInteger(page) && page >= 0;
   const isToCome = (day: Day) => isValid(parseISO(day)) && day >= today;
-  const isNewDate = expiresOn !== undefined && expiresOn !== old?.expiresOn;
-  return {
-    recipientLabel: textProblem('recipientLabel', recipientLabel),
-    scopeIds: when(
+  // An expired link can be edited, and stays closed.
+  const dateInForce = old && isLive(old) ? old.expiresOn : undefined;
+  const isNewDate = expiresOn !== undefined && expiresOn !== dateInForce;
+  const stopGuard = keptGuard(stopAt, old);
+  return (
+    textProblem('recipientLabel', recipientLabel) ??
+    when(
       scope !== 'all' && scopeIds.length === 0,
       scope === 'lists' ? 'links.errors.noLists' : 'links.errors.noBooks',
-    ),
-    stopAt: when(stopAt && !isPage(stopAt.page), 'links.errors.badPage'),
-    expiresOn: when(isNewDate && !isToCome(expiresOn), 'links.errors.pastDate'),
-  };
+    ) ??
+    (stopAt && stopPageProblem(stopAt.page)) ??
+    when(
+      stopAt && !currentGuard(notebook, { stopAt, stopGuard }),
+      'links.errors.stopBookGone',
+    ) ??
+    when(isNewDate && !isToCome(expiresOn), 'links.errors.pastDate')
+  );
 }
 
 function listedLink(notebook: Notebook, id: Id): ShareLink {
@@ -58,8 +69,7 @@ function guarded(notebook: Notebook, link: ShareLink): ShareLink {
 
 /** A new link is a draft. A live one goes on to publish its new choices. */
 export const saveLink: Rule<LinkInput> = (notebook, input, { now, today }) => {
-  const problems = linkProblems(notebook, input, today);
-  const problem = Object.values(problems).find(Boolean);
+  const problem = linkProblem(notebook, input, today);
   if (problem) {
     throw new Refusal(problem.key, problem.values);
   }

@@ -25,6 +25,16 @@ export function linkState(link: ShareLink, now: Instant): LinkState {
     : link.status;
 }
 
+/** The state as the reader is told it. With no connection, a server out of reach is no failure. */
+export function shownStatus(link: ShareLink, now: Instant, online: boolean) {
+  const state = linkState(link, now);
+  if (state === 'stale' || state === 'deleting') {
+    return online ? 'publishing' : 'waiting';
+  }
+  const isUnreachable = link.problem?.key === 'links.errors.unreachable';
+  return isUnreachable && !online ? 'waiting' : state;
+}
+
 export const listedLinks = ({ shareLinks }: Pick<Notebook, 'shareLinks'>) =>
   shareLinks
     .all()

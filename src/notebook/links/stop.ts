@@ -10,6 +10,10 @@ import { pageSpan } from '../pages';
 export const endsByPage = (quote: Quote, page: number) =>
   (pageSpan(quote.page)?.last ?? Infinity) <= page;
 
+/** A stop from a backup knows its series only as it is now, and may let through a volume that it once held back. */
+export const hasLostGuard = ({ stopAt, stopGuard }: LinkTerms) =>
+  stopAt !== undefined && !stopGuard;
+
 const comesBefore = ({ seriesNumber }: Book, volume: number | undefined) =>
   seriesNumber !== undefined && volume !== undefined && seriesNumber < volume;
 

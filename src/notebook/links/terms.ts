@@ -6,12 +6,14 @@ import { dayAfter } from '../../utils/days';
 
 const endOf = (day: Day) => parseISO(dayAfter(day)).toISOString();
 
+export const keptGuard = (stopAt: LinkChoices['stopAt'], old?: LinkTerms) =>
+  stopAt?.bookId === old?.stopAt?.bookId && stopAt?.page === old?.stopAt?.page
+    ? old?.stopGuard
+    : undefined;
+
 /** A stop or a date that the reader has left as it was keeps the meaning that it had. */
 export function termsOf(choices: LinkChoices, old?: LinkTerms): LinkTerms {
   const { stopAt, tagIds, expiresOn } = choices;
-  const sameStop =
-    stopAt?.bookId === old?.stopAt?.bookId &&
-    stopAt?.page === old?.stopAt?.page;
   return {
     recipientLabel: choices.recipientLabel,
     scope: choices.scope,
@@ -20,7 +22,7 @@ export function termsOf(choices: LinkChoices, old?: LinkTerms): LinkTerms {
     showReviews: choices.showReviews,
     showCharacters: choices.showCharacters,
     stopAt: stopAt && { bookId: stopAt.bookId, page: stopAt.page },
-    stopGuard: sameStop ? old?.stopGuard : undefined,
+    stopGuard: keptGuard(stopAt, old),
     favoritesOnly: choices.favoritesOnly,
     tagIds: tagIds && unique(tagIds),
     expiresOn,

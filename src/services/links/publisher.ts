@@ -23,6 +23,8 @@ export type PublishProgress = Readonly<Partial<Record<Id, number>>>;
 
 export interface Publisher {
   progress: Observable<PublishProgress>;
+  /** Tries a failed link at once, without waiting out its rest. */
+  retry(link: ShareLink): void;
   stop(): void;
 }
 
@@ -71,7 +73,7 @@ export function startPublisher(core: PublisherCore): Publisher {
   const { store, settings, platform } = core;
   const progress = createObservable<PublishProgress>({});
   if (!platform.shareBackend) {
-    return { progress, stop() {} };
+    return { progress, retry() {}, stop() {} };
   }
 
   function report(id: Id, fraction?: number) {
@@ -122,6 +124,7 @@ export function startPublisher(core: PublisherCore): Publisher {
 
   return {
     progress,
+    retry: ({ slug }) => jobs.get(`publishing ${slug}`)?.runNow(),
     stop() {
       subscriptions.forEach(unsubscribe => unsubscribe());
       jobs.forEach(job => job.stop());
