@@ -41,6 +41,8 @@ export async function plantLink(phone: Phone, fields: Partial<ShareLink>) {
   const { notebook } = await repository.open();
   const store = createStore(notebook, repository, { now: () => new Date() });
   await store.commit(() => ({ shareLinks: { put: [link] } }));
-  await phone.restart();
+  // Unlike a reload, this restart leaves the connection as it is.
+  await phone.page.evaluate(() => device.read());
+  await phone.ready();
   return link;
 }

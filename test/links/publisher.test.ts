@@ -5,9 +5,10 @@ import {
   countPendingDeletes,
   linkState,
   listedLinks,
+  shownStatus,
 } from '../../src/notebook/links/state';
 import { removeLink } from '../../src/notebook/links/takeDown';
-import { aBook, aQuote } from '../support/rows';
+import { aBook, aQuote, NOW } from '../support/rows';
 import { pass, startPhone } from './phone';
 import { ALL_TOGGLES, shownBy, someChoices, textsOn } from './rows';
 
@@ -141,6 +142,19 @@ describe('failures', () => {
       'published',
       undefined,
     ]);
+  });
+
+  test('a failure reads as waiting while offline, and the reader can retry without waiting out the rest', async () => {
+    backend.setFate(() => ({ lose: 'request' }));
+    const link = await phone.publish();
+    await pass(31_000);
+    const shown = online => shownStatus(phone.link(link.id), NOW, online);
+    expect([shown(true), shown(false)]).toEqual(['error', 'waiting']);
+    backend.setFate();
+    await phone.run(publishLink, link.id);
+    phone.publisher.retry(link);
+    await pass(100);
+    expect(shown(true)).toBe('published');
   });
 
   test('the wait that the server asks for is kept', async () => {

@@ -37,7 +37,7 @@ export function LinkCard({ link }: { link: ShareLink }) {
   return (
     <Panel role="group" aria-label={recipientLabel}>
       <Inline style={styles.heading}>
-        <Stack fill>
+        <Stack fill style={styles.block}>
           <AppText variant="title">{recipientLabel}</AppText>
         </Stack>
         {shareBackend && (
@@ -56,7 +56,7 @@ export function LinkCard({ link }: { link: ShareLink }) {
         />
       </Inline>
       <LinkStatus link={link} />
-      <Stack gap="xs" style={styles.facts}>
+      <Stack gap="xs" style={styles.block}>
         <LinkFacts link={link} />
         <Fact
           icon="calendar-blank-outline"
@@ -126,7 +126,7 @@ function NextStep({ link }: { link: ShareLink }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   heading: { marginTop: -SPACE.sm, marginBottom: -SPACE.xs, marginRight: -12 },
-  facts: { paddingVertical: SPACE.xs },
+  block: { paddingVertical: SPACE.xs },
   address: {
     flexDirection: 'row',
     alignItems: 'center',
