@@ -13,7 +13,8 @@ export const browserViewCapture: ViewCapture = {
     copy.inert = true;
     copy.ariaHidden = 'true';
     copy.style.cssText += `position: fixed; top: 0; left: -${width}px;
-      width: ${width}px; height: ${height}px; margin: 0; transform: none`;
+      width: ${width}px; height: ${height}px; margin: 0; transform: none;
+      text-rendering: geometricPrecision`;
     document.body.append(copy);
 
     const canvas = await html2canvas(copy, {
@@ -21,6 +22,8 @@ export const browserViewCapture: ViewCapture = {
       scale: pixels.width / width,
       backgroundColor: null,
       logging: false,
+      // The library lays the copy out in a page of its own, which lacks the fonts that a script loaded.
+      onclone: page => document.fonts.forEach(font => page.fonts.add(font)),
       ignoreElements: other =>
         other.parentElement === document.body && other !== copy,
     }).finally(() => copy.remove());

@@ -1,1 +1,30 @@
-export const reading = {};
+export const reading = {
+  inAll: 'Your notebook holds {{quotes}} and {{books}}.',
+  counting: 'Counting your quotes',
+  earlier: 'Earlier year',
+  later: 'Later year',
+  totals: {
+    quotes_one: 'quote',
+    quotes_other: 'quotes',
+    books_one: 'book',
+    books_other: 'books',
+    days_one: 'day',
+    days_other: 'days',
+  },
+  counted_one: '{{name}}, {{count, number}} quote',
+  counted_other: '{{name}}, {{count, number}} quotes',
+  fewer: 'Fewer',
+  more: 'More',
+  month: '{{month}} {{year}}',
+  seeMonth_one: 'See the quote',
+  seeMonth_other: 'See the {{count, number}} quotes',
+  emptyMonth: 'No quotes saved this month. Try a month with colored days.',
+  percent: '{{value}}%',
+  kinds: 'Kinds of quote',
+  books: 'Most quoted books',
+  characters: 'Most quoted characters',
+  empty: {
+    title: 'Your year starts with a quote',
+    message: 'Save one, and its day lights up here.',
+  },
+};

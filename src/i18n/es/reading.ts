@@ -1,1 +1,31 @@
-export const reading = {};
+export const reading = {
+  inAll: 'Tu cuaderno reúne {{quotes}} y {{books}}.',
+  counting: 'Contando tus citas',
+  earlier: 'Año anterior',
+  later: 'Año siguiente',
+  totals: {
+    quotes_one: 'cita',
+    quotes_other: 'citas',
+    books_one: 'libro',
+    books_other: 'libros',
+    days_one: 'día',
+    days_other: 'días',
+  },
+  counted_one: '{{name}}, {{count, number}} cita',
+  counted_other: '{{name}}, {{count, number}} citas',
+  fewer: 'Menos',
+  more: 'Más',
+  month: '{{month}} de {{year}}',
+  seeMonth_one: 'Ver la cita',
+  seeMonth_other: 'Ver las {{count, number}} citas',
+  emptyMonth:
+    'No hay citas guardadas en este mes. Prueba con uno que tenga días de color.',
+  percent: '{{value}} %',
+  kinds: 'Tipos de cita',
+  books: 'Libros más citados',
+  characters: 'Personajes más citados',
+  empty: {
+    title: 'Tu año empieza con una cita',
+    message: 'Guarda una y su día se iluminará aquí.',
+  },
+};

@@ -1,1 +1,30 @@
-export const reading = {};
+export const reading = {
+  inAll: 'Seu caderno reúne {{quotes}} e {{books}}.',
+  counting: 'Contando suas citações',
+  earlier: 'Ano anterior',
+  later: 'Ano seguinte',
+  totals: {
+    quotes_one: 'citação',
+    quotes_other: 'citações',
+    books_one: 'livro',
+    books_other: 'livros',
+    days_one: 'dia',
+    days_other: 'dias',
+  },
+  counted_one: '{{name}}, {{count, number}} citação',
+  counted_other: '{{name}}, {{count, number}} citações',
+  fewer: 'Menos',
+  more: 'Mais',
+  month: '{{month}} de {{year}}',
+  seeMonth_one: 'Ver a citação',
+  seeMonth_other: 'Ver as {{count, number}} citações',
+  emptyMonth: 'Nenhuma citação salva neste mês. Tente um com dias coloridos.',
+  percent: '{{value}}%',
+  kinds: 'Tipos de citação',
+  books: 'Livros mais citados',
+  characters: 'Personagens mais citados',
+  empty: {
+    title: 'Seu ano começa com uma citação',
+    message: 'Salve uma e o dia dela se acende aqui.',
+  },
+};
