@@ -1,6 +1,6 @@
 // Run `npx tsx dev/commands/measureFonts.ts` after changing a font of the quote images.
-import { openSync, type Font } from 'fontkit';
-import { writeFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { FONTS } from '../../src/constants/theme';
 
 const FACES = ['serif', 'serifItalic', 'serifBold', 'medium'] as const;
@@ -9,7 +9,7 @@ const GREEK_AND_CYRILLIC = [0x386, 0x45f] as const;
 const PUNCTUATION = [0x2010, 0x2026] as const;
 
 function measure(face: (typeof FACES)[number]) {
-  const font = openSync(`assets/fonts/${FONTS[face]}.ttf`) as Font;
+  const font = create(readFileSync(`assets/fonts/${FONTS[face]}.ttf`)) as Font;
   const thousandths = (code: number) =>
     font.hasGlyphForCodePoint(code)
       ? (font.glyphForCodePoint(code).advanceWidth * 1000) / font.unitsPerEm

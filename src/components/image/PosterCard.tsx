@@ -25,8 +25,8 @@ export function PosterCard({ card, book }: { card: Card; book?: Book }) {
   return (
     <View style={[styles.poster, { backgroundColor }]}>
       <Svg
-        viewBox="0 0 210 176"
-        width={markHeight * 1.2}
+        viewBox="0 0 220 176"
+        width={markHeight * 1.25}
         height={markHeight}
         style={styles.mark}
       >
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     paddingVertical: 16,
     backgroundColor: INKS.ivory,
   },
-  credit: { gap: 3 },
+  credit: { gap: 3, paddingVertical: 4 },
 });

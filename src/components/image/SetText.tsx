@@ -1,5 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, Text, View, type TextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  View,
+  type LayoutChangeEvent,
+  type TextProps,
+} from 'react-native';
 import { FONTS } from '../../constants/theme';
 import type { Block, Line } from '../../notebook/cards/block';
 
@@ -30,8 +36,9 @@ export function SetText({ block, color }: SetTextProps) {
 function SetLine({ block, line, color }: SetTextProps & { line: Line }) {
   const { face, size, tracking = 0, width, lineHeight, centered } = block;
   // Emoji and other scripts come from the phone's own fonts, which only it can measure.
-  const [drawnWidth, setDrawnWidth] = useState(0);
-  const scale = Math.min(1, (width - line.indent + LEEWAY) / drawnWidth);
+  const [scale, setScale] = useState(1);
+  const fit = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    setScale(Math.min(1, (width - line.indent + LEEWAY) / layout.width));
   const edge = line.rightToLeft ? 'right' : 'left';
   const side = centered ? 'center' : edge;
   const place = {
@@ -42,7 +49,7 @@ function SetLine({ block, line, color }: SetTextProps & { line: Line }) {
     <View style={[styles.runway, styles[side], place]}>
       <Text
         allowFontScaling={false}
-        onLayout={({ nativeEvent }) => setDrawnWidth(nativeEvent.layout.width)}
+        onLayout={fit}
         style={{
           color,
           fontFamily: FONTS[face],
