@@ -10,6 +10,16 @@ type Name = string | RegExp;
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'] as const;
 
+/** A label may go on, after a comma, with a subtitle or other details. */
+const withDetails = (name: Name) =>
+  typeof name === 'string'
+    ? new RegExp(
+        `^${name
+          .replace(/\s+/g, ' ')
+          .replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}(,|$)`,
+      )
+    : name;
+
 /** Opens the app in a phone-sized browser with storage of its own. */
 export async function openPhone(
   browser: Browser,
@@ -41,8 +51,8 @@ function drive(page: Page) {
   const named = (role: Parameters<Page['getByRole']>[0]) => (name: Name) =>
     page.getByRole(role, { name, exact: true });
   const control = (name: Name) =>
-    CONTROL_ROLES.map(role => named(role)(name)).reduce((any: Locator, next) =>
-      any.or(next),
+    CONTROL_ROLES.map(role => named(role)(withDetails(name))).reduce(
+      (any: Locator, next) => any.or(next),
     );
   /** Leaves out the screens that are covered. */
   const text = (words: Name) =>

@@ -54,9 +54,12 @@ test('a series shows its books and cast, and the editor links and suggests its c
   await app.enter('Characters', 'la regenta');
   await app.tap('Link Ana Ozores', 'Save', /^saga ·/);
   await app.see('Cast');
-  expect(
-    (await labelsFromTop(app.control(/, /))).map(label => label.split(',')[0]),
-  ).toEqual(['Zenith', 'Aftermath', 'Ana Ozores', 'Fermín']);
+  expect(await labelsFromTop(app.control(/, /))).toEqual([
+    'Zenith',
+    'Aftermath',
+    'Ana Ozores',
+    'Fermín',
+  ]);
   await app.tap(/^Ana Ozores/);
   await app.see('Said to Fermín');
   expect(await labelsFromTop(app.control(/^Said/))).toEqual([

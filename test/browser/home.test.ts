@@ -4,9 +4,9 @@ import { eventually, openApp } from './support/reader';
 const quotes = ['Alpha line', 'Beta line', 'Gamma line'].map(text =>
   aQuote({ text }),
 );
-const card = app => app.control(/^(Quote of the day|From your notebook):/);
+const card = app => app.control(/^(Quote of the day|From your notebook),/);
 const shown = async app =>
-  (await card(app).getAttribute('aria-label')).split(': ')[1];
+  (await card(app).getAttribute('aria-label')).split(', ')[2];
 const scheduled = app => app.page.evaluate(() => device.scheduledReminders());
 
 test('acceptance 1, fresh install: Home invites a first quote, and nothing is sent', async () => {

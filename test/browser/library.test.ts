@@ -31,13 +31,9 @@ const full = {
 
 const expectOrder = (app, pattern, starts) =>
   eventually(async () =>
-    expect(
-      (await labelsFromTop(app.control(pattern))).map(
-        label => label.split(',')[0],
-      ),
-    ).toEqual(starts),
+    expect(await labelsFromTop(app.control(pattern))).toEqual(starts),
   );
-const BOOKS = /^(Emma|Walden),/;
+const BOOKS = /^(Emma|Walden)/;
 
 async function expectWhole(app) {
   const stored = await app.stored();
@@ -142,7 +138,7 @@ test('with 50,000 quotes, lists mount only the rows near the screen', async () =
   await app.page.evaluate(() => device.loadGenerated(50000));
   const mounted = () => app.page.locator('#phone [role=button]').count();
   await app.tap('Library');
-  await app.control(/, /).nth(3).click();
+  await app.page.getByRole('button').nth(6).click();
   await app.see('By kind');
   expect(await mounted()).toBeLessThan(90);
 });

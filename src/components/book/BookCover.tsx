@@ -4,7 +4,7 @@ import { coverColor, DARK_PALETTE } from '../../../contract/palette';
 import { FONTS, RADIUS } from '../../constants/theme';
 import { usePlatform } from '../../context/PlatformContext';
 import type { Book } from '../../types/model';
-import { initialOf } from '../../utils/initial';
+import { Glyph } from '../common';
 
 export const COVER_PROPORTION = 1.5;
 const NARROWEST_WITH_TITLE = 64;
@@ -35,13 +35,12 @@ export function BookCover({
         />
       ) : (
         <View style={[styles.cloth, { borderLeftWidth: width / 16 }]}>
-          <View
-            style={[
-              styles.plate,
-              width >= NARROWEST_WITH_TITLE && styles.tooled,
-            ]}
-          >
-            <Lettering title={title} width={width} />
+          <View style={styles.frame}>
+            {width < NARROWEST_WITH_TITLE ? (
+              <Glyph name="text-short" tone="onFilled" size={width / 2} />
+            ) : (
+              <Lettering title={title} width={width} />
+            )}
           </View>
         </View>
       )}
@@ -50,18 +49,15 @@ export function BookCover({
 }
 
 function Lettering({ title, width }: { title: string; width: number }) {
-  const fitsTitle = width >= NARROWEST_WITH_TITLE;
   const longestWord = Math.max(...title.split(' ').map(word => word.length));
-  const fontSize = fitsTitle
-    ? (width * 1.08) / Math.min(Math.max(longestWord, 8), 14)
-    : width / 2;
+  const fontSize = (width * 1.08) / Math.min(Math.max(longestWord, 8), 14);
   return (
     <Text
       allowFontScaling={false}
       numberOfLines={6}
       style={[styles.lettering, { fontSize, lineHeight: fontSize * 1.25 }]}
     >
-      {fitsTitle ? title : initialOf(title)}
+      {title}
     </Text>
   );
 }
@@ -73,15 +69,19 @@ const styles = StyleSheet.create({
     boxShadow: '0 2px 6px rgba(0, 0, 0, 0.28)',
   },
   cloth: { flex: 1, padding: '6%', borderColor: 'rgba(0, 0, 0, 0.22)' },
-  plate: { flex: 1, justifyContent: 'center', paddingHorizontal: 2 },
-  lettering: {
-    fontFamily: FONTS.serifBold,
-    color: DARK_PALETTE.onFilled,
-    textAlign: 'center',
-  },
-  tooled: {
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
     paddingBottom: '16%',
     borderWidth: 1,
     borderColor: 'rgba(255, 255, 255, 0.28)',
+  },
+  lettering: {
+    width: '100%',
+    fontFamily: FONTS.serifBold,
+    color: DARK_PALETTE.onFilled,
+    textAlign: 'center',
   },
 });

@@ -58,7 +58,7 @@ const BookTile = memo(({ book, width, inset }: BookTileProps) => {
   const navigation = useNavigation();
   return (
     <Touchable
-      label={book.author ? `${book.title}, ${book.author}` : book.title}
+      label={null}
       style={[styles.tile, { width, marginLeft: inset }]}
       onPress={() => navigation.navigate('Book', { bookId: book.id })}
     >

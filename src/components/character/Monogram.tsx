@@ -1,26 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { coverColor } from '../../../contract/palette';
+import type { IconName } from '../../constants/icons';
 import { RADIUS } from '../../constants/theme';
-import { initialOf } from '../../utils/initial';
-import { AppText } from '../common';
+import { fold } from '../../utils/fold';
+import { Glyph } from '../common';
 
 export function Monogram({ name, size }: { name: string; size: number }) {
+  const initial = /^[a-z]/.exec(fold(name))?.[0];
   return (
     <View
-      aria-hidden
       style={[
         styles.disc,
         { width: size, height: size, backgroundColor: coverColor(name) },
       ]}
     >
-      <AppText
-        variant="bookTitle"
+      <Glyph
+        name={initial ? (`alpha-${initial}` as IconName) : 'account'}
         tone="onFilled"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}
-      >
-        {initialOf(name)}
-      </AppText>
+        size={size * (initial ? 0.9 : 0.6)}
+      />
     </View>
   );
 }

@@ -6,18 +6,22 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
   centered?: boolean;
+  /** Makes it a heading of this level. */
+  heading?: 1 | 2;
 }
 
 export function AppText({
   variant = 'body',
   tone = 'ink',
   centered,
+  heading,
   style,
   ...props
 }: AppTextProps) {
   const color = useTheme().colors[tone];
   return (
     <Text
+      {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
         styles.text,
         styles[variant],

@@ -48,7 +48,7 @@ export function Dialog({
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          <AppText role="heading" variant="title">
+          <AppText heading={1} variant="title">
             {title}
           </AppText>
           {!!message && <AppText tone="muted">{message}</AppText>}

@@ -3,6 +3,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { SPACE, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { spoken } from '../../utils/dotted';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 import { IconTile } from './IconTile';
@@ -61,7 +62,7 @@ export function Row({
   );
   return onPress ? (
     <Touchable
-      label={subtitle ? `${title}, ${subtitle}` : title}
+      label={spoken(title, subtitle)}
       style={styles.row}
       onPress={() => onPress()}
       {...control}

@@ -54,7 +54,7 @@ export function Screen({
           </View>
         )}
         <AppText
-          role="heading"
+          heading={1}
           variant={isTab ? 'display' : 'title'}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}

@@ -17,12 +17,7 @@ export function Section({
   return (
     <Stack gap="sm">
       <Inline gap="sm" wrap style={styles.heading}>
-        <AppText
-          role="heading"
-          {...{ 'aria-level': 2 }}
-          variant="label"
-          tone="muted"
-        >
+        <AppText heading={2} variant="label" tone="muted">
           {title}
         </AppText>
         {aside}

@@ -85,7 +85,7 @@ export function Sheet({
           <View collapsable={false}>
             <View style={styles.handle} />
             <Inline style={styles.header}>
-              <AppText role="heading" variant="title" numberOfLines={3}>
+              <AppText heading={1} variant="title" numberOfLines={3}>
                 {title}
               </AppText>
               <IconButton

@@ -8,7 +8,8 @@ import {
 import { TOUCH_TARGET } from '../../constants/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  label: string;
+  /** Holds all the control's visible words, in their order. Null lets those words name it. */
+  label: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,7 +23,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={label ?? undefined}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBook } from '../../hooks/useNotebook';
 import type { QuoteFields } from '../../types/draft';
+import { spoken } from '../../utils/dotted';
 import { bookRowProps } from '../book/BookRow';
 import { usePickBook } from '../book/usePickBook';
 import { Glyph, Labelled, Row, RowGroup, type RowProps } from '../common';
@@ -28,7 +29,7 @@ export function BookField() {
       <RowGroup>
         <Row
           {...row}
-          label={`${t('editor.book')}: ${row.title}`}
+          label={`${t('editor.book')}: ${spoken(row.title, row.subtitle)}`}
           trailing={<Glyph name="chevron-down" />}
           onPress={pick}
         />

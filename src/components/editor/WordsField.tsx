@@ -44,7 +44,7 @@ export function WordsField({ autoFocus }: { autoFocus: boolean }) {
             filled
             icon="stop"
             text={t('dictation.listening')}
-            label={t('dictation.stop')}
+            label={`${t('dictation.stop')}, ${t('dictation.listening')}`}
             onPress={stop}
           />
         ) : (

@@ -5,7 +5,7 @@ import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/ThemeContext';
 import { useBook } from '../../hooks/useNotebook';
 import type { Quote } from '../../types/model';
-import { dotted } from '../../utils/dotted';
+import { dotted, spoken } from '../../utils/dotted';
 import { BookCover } from '../book/BookCover';
 import { AppText, Glyph, Inline, Stack, TouchablePanel } from '../common';
 import { KindBadge } from '../quote/Kinds';
@@ -23,10 +23,19 @@ export function FeaturedQuote({ quote, isDaily }: FeaturedQuoteProps) {
   const book = useBook(quote.bookId);
   const heading = t(isDaily ? 'home.daily' : 'home.shuffled');
   const bookTitle = book?.title ?? t('common.noBook');
+  const details = dotted(
+    book?.author,
+    quote.page && t('common.page', { page: quote.page }),
+  );
   return (
     <TouchablePanel
-      label={`${heading}: ${quote.text}`}
-      accessibilityHint={bookTitle}
+      label={spoken(
+        heading,
+        t(`common.kinds.${quote.kind}`),
+        quote.text,
+        bookTitle,
+        details,
+      )}
       style={styles.card}
       onPress={() => navigation.navigate('Quote', { quoteId: quote.id })}
     >
@@ -53,10 +62,7 @@ export function FeaturedQuote({ quote, isDaily }: FeaturedQuoteProps) {
             {bookTitle}
           </AppText>
           <AppText variant="small" tone="muted" numberOfLines={2}>
-            {dotted(
-              book?.author,
-              quote.page && t('common.page', { page: quote.page }),
-            )}
+            {details}
           </AppText>
         </Stack>
       </Inline>

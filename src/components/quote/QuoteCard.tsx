@@ -3,7 +3,7 @@ import { memo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBook } from '../../hooks/useNotebook';
 import type { Id, Quote } from '../../types/model';
-import { dotted } from '../../utils/dotted';
+import { dotted, spoken } from '../../utils/dotted';
 import { excerpt } from '../../utils/excerpt';
 import {
   AppText,
@@ -44,8 +44,11 @@ export const QuoteCard = memo((props: QuoteCardProps) => {
     <TouchablePanel
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={selected}
-      label={preview}
-      accessibilityHint={source}
+      label={
+        children
+          ? null
+          : spoken(preview, t(`common.kinds.${quote.kind}`), source)
+      }
       onPress={
         selecting
           ? toggle

@@ -49,7 +49,7 @@ export const labelsFromTop = controls =>
   controls.evaluateAll(all =>
     all
       .map(control => ({
-        label: control.ariaLabel,
+        label: (control.ariaLabel ?? control.innerText).split(/[,\n]/)[0],
         box: control.getBoundingClientRect(),
       }))
       .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
