@@ -1,4 +1,4 @@
-import { starting, type Guide, type Tour } from './tour';
+import type { Guide, Tour } from './tour';
 
 async function openBook({ t, tap }: Guide) {
   await tap(t('common.tabs.library'), /^A Study in Scarlet/);

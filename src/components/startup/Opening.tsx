@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { themedStyles, useTheme } from '../../context/ThemeContext';
 import { describeError } from '../../i18n/describeError';
 import type { OpenOptions } from '../../types/repository';
-import { ActionButton, EmptyState, ScrollingBody } from '../common';
+import { ActionButton, AppText, EmptyState, ScrollingBody } from '../common';
 
 export function Opening() {
   const styles = useStyles();
@@ -33,6 +33,9 @@ export function OpeningFailed({ error, onRetry }: OpeningFailedProps) {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollingBody>
+        <AppText heading={1} variant="display">
+          {t('common.appName')}
+        </AppText>
         {salvaging ? (
           <EmptyState
             icon="file-alert-outline"
