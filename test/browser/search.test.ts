@@ -1,5 +1,5 @@
 import { aBook, aCharacter, aQuote, aTag } from '../support/rows';
-import { eventually, openApp } from './support/reader';
+import { eventually, labelsFromTop, openApp } from './support/reader';
 
 const onDay = day => ({
   createdAt: new Date(Date.UTC(2026, 0, day, 12)).toISOString(),
@@ -11,21 +11,9 @@ async function openSearch(rows) {
   return app;
 }
 
-/** From top to bottom: a list that recycles its rows keeps them in no order. */
 const expectListed = (app, name, labels) =>
   eventually(async () =>
-    expect(
-      await app
-        .control(name)
-        .evaluateAll(cards =>
-          cards
-            .sort(
-              (a, b) =>
-                a.getBoundingClientRect().y - b.getBoundingClientRect().y,
-            )
-            .map(card => card.ariaLabel),
-        ),
-    ).toEqual(labels),
+    expect(await labelsFromTop(app.control(name))).toEqual(labels),
   );
 
 const expectMarked = (app, name, words) =>
@@ -237,4 +225,19 @@ test('a deleted quote, character or book is in no search', async () => {
   await app.tap('Emma', 'More actions', 'Delete', 'Delete');
   await app.see('Nothing found for “emma”');
   expect((await app.stored()).trash).toHaveLength(3);
+});
+
+test('a page of results starts from a chart’s filters, and each comes off', async () => {
+  const app = await openApp({
+    quotes: [
+      aQuote({ text: 'Line of 2025', ...onDay(-30) }),
+      aQuote({ text: 'Line of 2026', ...onDay(30) }),
+    ],
+  });
+  await app.tap('Your reading', /^Phrase,/);
+  await expectListed(app, /^Line/, ['Line of 2026']);
+  await app.tap(/^Remove filter: Jan 1, 2026 – /);
+  await expectListed(app, /^Line/, ['Line of 2026', 'Line of 2025']);
+  await app.tap('Remove filter: Phrase');
+  await app.heading('Recent quotes').waitFor();
 });

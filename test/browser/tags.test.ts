@@ -1,5 +1,6 @@
 import { aQuote, aTag } from '../support/rows';
-import { openApp } from './support/reader';
+import { publishAndOpen, reloaded, startLink } from './support/links';
+import { eventually, openApp } from './support/reader';
 
 const hope = aTag({ name: 'hope' });
 const secrets = aTag({ name: 'secrets' });
@@ -38,4 +39,32 @@ test('a tag is found, renamed, and merged by taking another’s name, with Undo'
   expect(quotes.find(quote => quote.text === 'For me alone').tagIds).toEqual([
     secrets.id,
   ]);
+});
+
+test('a merge that would widen a live link asks first', async () => {
+  const app = await openApp(notebook);
+  await startLink(app);
+  await app.tap(/^Limits/, /^Tags/, 'hope', 'Done', 'Preview');
+  const tab = await publishAndOpen(app);
+  await app.tap('Back', 'Search', 'All tags');
+  const merge = [
+    'Actions for secrets',
+    'Merge into another tag',
+    'hope, 1 quote',
+    'Merge',
+  ];
+
+  await app.tap(...merge);
+  await app.see('This adds to the page of this link: Book club.');
+  await app.tap('Cancel');
+  await app.control('secrets, 1 quote').waitFor();
+  expect(await reloaded(tab)).not.toContain('For me alone');
+
+  await app.tap(...merge, 'Continue and share');
+  await app.control('hope, 2 quotes').waitFor();
+  await eventually(
+    async () => expect(await reloaded(tab)).toContain('For me alone'),
+    20000,
+    250,
+  );
 });

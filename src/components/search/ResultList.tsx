@@ -1,7 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useLayoutEffect, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackToTop } from '../../hooks/useBackToTop';
 import { useFormats } from '../../hooks/useFormats';
 import { countResults } from '../../notebook/search/query';
 import type { Id } from '../../types/model';
@@ -31,12 +31,9 @@ export const ResultList = memo((props: ResultListProps) => {
   const { query, notebook, found, items } = answer;
   const { t } = useTranslation();
   const { number } = useFormats();
-  const list = useRef<FlashListRef<ResultItem>>(null);
+  const list = useBackToTop<ResultItem>(query);
   const isOverview = isBlank(query);
 
-  useLayoutEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
   useAnnouncement(
     isOverview ? undefined : t('search.found', { count: countResults(found) }),
   );

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBackToTop } from '../../hooks/useBackToTop';
 import { filterTags } from '../../notebook/tags';
 import type { Tag } from '../../types/model';
 import { EmptyState, LongList, Pinned, RowGroup, SearchField } from '../common';
@@ -15,6 +16,7 @@ export function TagList({ tags, renderRow }: TagListProps) {
   const [typed, setTyped] = useState('');
   const text = useDeferredValue(typed);
   const matches = useMemo(() => filterTags(tags, text), [tags, text]);
+  const list = useBackToTop<Tag>(text);
   const whyEmpty = tags.length > 0 ? 'noMatch' : 'empty';
   return (
     <>
@@ -28,6 +30,7 @@ export function TagList({ tags, renderRow }: TagListProps) {
         </Pinned>
       )}
       <LongList
+        ref={list}
         data={matches}
         keyExtractor={tag => tag.id}
         renderItem={({ item }) => <RowGroup>{renderRow(item)}</RowGroup>}
