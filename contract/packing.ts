@@ -8,7 +8,7 @@ type Steps<Result> = Generator<number | void, Result, void>;
 interface Part {
   hash: string;
   inner: Part[];
-  /** Its JSON value, given what stands for each inner part. */
+  /** Its JSON value, given what stands for each inner part. They go in its last field. */
   write(inner: Entry<object>[]): object;
 }
 
@@ -92,9 +92,10 @@ function* packQuotes(quotes: SharedQuote[] = []): Steps<Part[]> {
 }
 
 function* packBook(book: SharedBook): Steps<Part> {
+  const { quotes: ownQuotes, ...details } = book;
   const packed =
     packedBooks.get(book) ??
-    part(yield* packQuotes(book.quotes), quotes => ({ ...book, quotes }));
+    part(yield* packQuotes(ownQuotes), quotes => ({ ...details, quotes }));
   packedBooks.set(book, packed);
   return packed;
 }
@@ -137,13 +138,20 @@ export function* writeSnapshot(
   revision: number,
   isHeld: (hash: string) => boolean,
 ): Steps<string> {
-  const entry = (sent: Part): Entry<object> =>
-    isHeld(sent.hash) ? byHash(sent) : sent.write(sent.inner.map(entry));
+  function* writePart(sent: Part): Steps<string> {
+    if (isHeld(sent.hash)) {
+      return JSON.stringify(byHash(sent));
+    }
+    const own = JSON.stringify(sent.write([]));
+    return sent.inner.length === 0
+      ? own
+      : `${own.slice(0, -'[]}'.length)}${yield* writeList(sent.inner)}}`;
+  }
 
   function* writeList(parts: Part[]): Steps<string> {
     const written: string[] = [];
     for (const sent of parts) {
-      written.push(JSON.stringify(entry(sent)));
+      written.push(yield* writePart(sent));
       yield;
     }
     return `[${written.join(',')}]`;
