@@ -67,5 +67,5 @@ function QuoteImage({ quote }: { quote: Quote }) {
 }
 
 const styles = StyleSheet.create({
-  body: { flexGrow: 1, gap: SPACE.sm, padding: SPACE.md, paddingTop: SPACE.xs },
+  body: { flexGrow: 1, gap: 12, padding: SPACE.md, paddingTop: SPACE.xs },
 });

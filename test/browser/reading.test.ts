@@ -40,17 +40,17 @@ test.each([320, 360])(
   'the heat map leads to the quotes of a local day or month, %i points wide',
   async width => {
     const app = await openReading(width);
-    await expectThumbSized(app.control('March, 2 quotes'));
-    await app.tap('March, 2 quotes');
-    await expectThumbSized(app.control('March 10th, 2025, 1 quote'));
-    await app.tap('March 10th, 2025, 1 quote');
+    await expectThumbSized(app.control('Mar 2025, 2 quotes'));
+    await app.tap('Mar 2025, 2 quotes');
+    await expectThumbSized(app.control('Mon 10, 1 quote'));
+    await app.tap('Mon 10, 1 quote');
     await app.see('Saved late on the tenth');
     await app.seeNo('Saved early on the eleventh');
 
     await app.tap('Back', 'Earlier year');
     await app.see('2023');
     expect(await app.control('Earlier year').isDisabled()).toBe(true);
-    await app.tap('December, 1 quote', 'See the quote');
+    await app.tap('Dec 2023, 1 quote', 'See the quote');
     await app.see('Saved on New Year’s Eve');
     await app.seeNo('Saved in August');
   },
@@ -62,10 +62,10 @@ test('a kind, a book and a character each lead to their quotes, and the counts f
   await app.see('Saved early on the eleventh');
   await app.tap('Back', 'Harriet, 1 quote');
   await app.see('Saved late on the tenth');
-  await app.tap('Back', 'Verse, 1 quote, 33%');
+  await app.tap('Back', 'Verse, 33%, 1 quote');
   await app.see('Saved in August');
   await app.seeNo('Saved late on the tenth');
 
   await app.tap(/Saved in August/, 'Edit', 'Phrase', 'Save', 'Back', 'Back');
-  await app.control('Phrase, 3 quotes, 100%').waitFor();
+  await app.control('Phrase, 100%, 3 quotes').waitFor();
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
@@ -15,7 +16,7 @@ import { heatColors } from './heat';
 import { MonthSheet } from './MonthSheet';
 import { MonthTile } from './MonthTile';
 
-export function HeatMap({ year }: { year: ReadingYear }) {
+export const HeatMap = memo(({ year }: { year: ReadingYear }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const present = usePresent();
@@ -54,7 +55,7 @@ export function HeatMap({ year }: { year: ReadingYear }) {
       </Inline>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   months: { marginHorizontal: -SPACE.xs },

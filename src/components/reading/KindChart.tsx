@@ -35,15 +35,17 @@ export function KindChart({ year }: { year: ReadingYear }) {
         {slices.map(({ kind, name, count, percent }) => (
           <Touchable
             key={kind}
-            label={`${t('reading.counted', { name, count })}, ${percent}`}
+            label={t('reading.counted', { name: `${name}, ${percent}`, count })}
             onPress={() => navigation.navigate('Results', { days, kind })}
             style={styles.entry}
           >
             <Glyph name={KIND_ICONS[kind]} tone={kind} />
             <AppText style={styles.name}>{name}</AppText>
-            <AppText variant="strong">{number(count)}</AppText>
-            <AppText variant="small" tone="muted" style={styles.percent}>
+            <AppText variant="small" tone="muted">
               {percent}
+            </AppText>
+            <AppText variant="strong" style={styles.count}>
+              {number(count)}
             </AppText>
           </Touchable>
         ))}
@@ -62,5 +64,5 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   name: { flexGrow: 1 },
-  percent: { minWidth: 40, textAlign: 'right' },
+  count: { minWidth: 48, textAlign: 'right' },
 });

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import {
@@ -17,6 +18,8 @@ import { dayAfter } from '../../utils/days';
 import { ActionButton, AppText, Sheet, Touchable } from '../common';
 import { heatColors, TONES_ON_HEAT } from './heat';
 
+const DAY_HEIGHT = 52;
+const WEEKDAY_HEIGHT = 20;
 const NARROWEST_WITH_WEEKS = DAYS_IN_WEEK * TOUCH_TARGET + SPACE.md;
 
 interface MonthSheetProps {
@@ -32,7 +35,11 @@ export function MonthSheet({ month, onPick }: MonthSheetProps) {
   const { width, fontScale } = useWindowDimensions();
   const inWeeks =
     width >= NARROWEST_WITH_WEEKS && fontScale <= MAX_BAR_TEXT_SCALE;
-  const { span, quotes, blanks, days } = month;
+  const { span, quotes, blanks } = month;
+  // The sheet starts to open at once, with room kept for the days that follow.
+  const days = useDeferredValue(month.days, []);
+  const weeks = Math.ceil((blanks + month.days.length) / DAYS_IN_WEEK);
+  const minHeight = WEEKDAY_HEIGHT + weeks * DAY_HEIGHT;
   const title = t('reading.month', {
     month: date(span.from, 'LLLL'),
     year: date(span.from, 'y'),
@@ -53,7 +60,7 @@ export function MonthSheet({ month, onPick }: MonthSheetProps) {
       title={title.charAt(0).toUpperCase() + title.slice(1)}
       footer={footer}
     >
-      <View style={styles.grid}>
+      <View style={[styles.grid, inWeeks && { minHeight }]}>
         {inWeeks &&
           Array.from({ length: DAYS_IN_WEEK + blanks }, (_, at) => (
             <AppText
@@ -106,7 +113,7 @@ function DayButton({ day, quotes, heat, inWeeks, onPick }: DayButtonProps) {
   const tone = TONES_ON_HEAT[heat];
   return (
     <Touchable
-      label={t('reading.counted', { name: date(day, 'PPP'), count: quotes })}
+      label={t('reading.counted', { name: date(day, 'EEE d'), count: quotes })}
       onPress={() => onPick({ from: day, to: day })}
       style={[
         styles.day,
@@ -115,7 +122,7 @@ function DayButton({ day, quotes, heat, inWeeks, onPick }: DayButtonProps) {
       ]}
     >
       <AppText variant="label" tone={tone}>
-        {date(day, inWeeks ? 'd' : 'EEEEEE d')}
+        {date(day, inWeeks ? 'd' : 'EEE d')}
       </AppText>
       <AppText variant="caption" tone={tone}>
         {inWeeks
@@ -128,10 +135,10 @@ function DayButton({ day, quotes, heat, inWeeks, onPick }: DayButtonProps) {
 
 const useStyles = themedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.sm },
-  weekday: { width: '14.28%', paddingBottom: SPACE.xs },
+  weekday: { width: '14.28%', minHeight: WEEKDAY_HEIGHT },
   day: {
     alignItems: 'center',
-    minHeight: 52,
+    minHeight: DAY_HEIGHT,
     paddingVertical: 6,
     borderWidth: 2,
     borderColor: colors.canvas,

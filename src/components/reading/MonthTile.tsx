@@ -37,7 +37,7 @@ export function MonthTile({ month, onPress }: MonthTileProps) {
   return (
     <Touchable
       label={t('reading.counted', {
-        name: date(from, 'LLLL'),
+        name: date(from, 'LLL y'),
         count: month.quotes,
       })}
       onPress={onPress}

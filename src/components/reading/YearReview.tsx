@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingYear } from '../../notebook/reading/years';
 import { Panel } from '../common';
@@ -14,6 +14,8 @@ export function YearReview({ years }: { years: ReadingYear[] }) {
   const [chosen, setChosen] = useState<number>();
   const shown =
     years.find(({ year }) => year === chosen) ?? years[years.length - 1]!;
+  // The totals answer a tap at once, and the charts follow.
+  const charted = useDeferredValue(shown);
   return (
     <>
       <Panel>
@@ -26,25 +28,17 @@ export function YearReview({ years }: { years: ReadingYear[] }) {
           onChange={index => setChosen(years[index]?.year)}
         />
         <Totals year={shown} />
-        <HeatMap year={shown} />
+        <HeatMap year={charted} />
       </Panel>
-      <Rankings year={shown} />
+      <Rankings year={charted} />
     </>
   );
 }
 
-/** They start below the fold, so the heat map paints first. */
-function Rankings(props: { year: ReadingYear }) {
-  const year = useDeferredValue<ReadingYear | null>(props.year, null);
-  return useMemo(
-    () =>
-      year && (
-        <>
-          <KindChart year={year} />
-          <MostQuotedBooks counts={year.books} />
-          <MostQuotedCharacters counts={year.characters} />
-        </>
-      ),
-    [year],
-  );
-}
+const Rankings = memo(({ year }: { year: ReadingYear }) => (
+  <>
+    <KindChart year={year} />
+    <MostQuotedBooks counts={year.books} />
+    <MostQuotedCharacters counts={year.characters} />
+  </>
+));

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useNotebook } from '../../hooks/useNotebook';
 import { countYears, type ReadingYear } from '../../notebook/reading/years';
@@ -16,7 +16,7 @@ export function useReadingYears() {
       breathe()
         .then(() => runInSlices(countYears(quotes.all()), stopper))
         .then(
-          setYears,
+          counted => startTransition(() => setYears(counted)),
           error => error instanceof Cancelled || showBoundary(error),
         );
       return () => stopper.abort();
