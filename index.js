@@ -1,6 +1,7 @@
-// Hermes has neither crypto nor Intl.PluralRules, so these two come first.
+// Hermes has no crypto, Intl.PluralRules or TextDecoder, so these three come first.
 import 'react-native-get-random-values';
 import 'intl-pluralrules';
+import './src/services/textDecoder';
 import 'react-native-gesture-handler';
 import { AppRegistry } from 'react-native';
 import { App } from './App';

@@ -5,6 +5,7 @@ const esModulePackages = [
   'domelementtype',
   'domhandler',
   'domutils',
+  'ensure-string',
   'entities',
   'htmlparser2',
   'uuid',

@@ -1,3 +1,4 @@
+import '../src/services/textDecoder';
 import { translateMessage, translator } from '../src/i18n';
 import { applyChange } from '../src/notebook/change';
 import { skipMessage } from '../src/notebook/importing/content';

@@ -91,11 +91,6 @@ describe.each(Object.keys(SAMPLES).filter(name => name.endsWith('.csv')))(
 );
 
 test.each([
-  [
-    'encoding',
-    Buffer.from('Citação;Livro\nNão tive filhos;Memórias', 'latin1'),
-  ],
-  ['encoding', Buffer.from('Quote,Book\nIt\x92s so,Emma', 'latin1')],
   ['workbook', 'PK\x03\x04\x14\0'],
   ['unknownKind', Buffer.from('89504e470d0a1a0a0000000d', 'hex')],
   ['unknownKind', 'Groceries\n==========\n- 2 eggs\n- milk\nText\n'],

@@ -54,6 +54,9 @@ export const REVIEWED: Record<string, string[]> = {
     'evalWithSourceUrl',
   ],
 
+  // index.js loads a polyfill for it, which knows fewer encodings than a browser.
+  'ensure-string': ['TextDecoder'],
+
   // The global object inherits it.
   'css-tree': ['hasOwnProperty'],
 

@@ -58,7 +58,11 @@ export const importing = {
     unreadable:
       'This file couldn’t be opened. Save it to your phone and choose it again.',
     encoding:
-      'This file’s encoding is not UTF-8 or UTF-16, so its accents would be garbled. Save it again as UTF-8 (in Excel: Save As, “CSV UTF-8”).',
+      'This file is in an encoding that Frasario can’t read, so its text would come out like “{{word}}”. Save it again as UTF-8 (in Excel: Save As, “CSV UTF-8”).',
+    damaged:
+      'This file is damaged or cut short, so its accents would come out like “{{word}}”. Copy or export it again, or open it in a text editor and save it as UTF-8.',
+    controlCodes:
+      'This file is full of control characters: it isn’t text, or it is in an encoding that Frasario can’t read. Save it again as UTF-8 (in Excel: Save As, “CSV UTF-8”).',
     workbook:
       'This is a workbook or a ZIP archive. Save the sheet as “CSV UTF-8”, or unzip the archive, and import that file.',
     unknownKind:

@@ -61,7 +61,11 @@ export const importing = {
     unreadable:
       'No se pudo abrir este archivo. Guárdalo en tu teléfono y vuelve a elegirlo.',
     encoding:
-      'La codificación de este archivo no es UTF-8 ni UTF-16, y sus acentos saldrían mal. Vuelve a guardarlo como UTF-8 (en Excel: Guardar como, «CSV UTF-8»).',
+      'Este archivo usa una codificación que Frasario no puede leer, y su texto saldría así: «{{word}}». Vuelve a guardarlo como UTF-8 (en Excel: Guardar como, «CSV UTF-8»).',
+    damaged:
+      'Este archivo está dañado o incompleto, y sus acentos saldrían así: «{{word}}». Vuelve a copiarlo o exportarlo, o ábrelo en un editor de texto y guárdalo como UTF-8.',
+    controlCodes:
+      'Este archivo está lleno de caracteres de control: no es texto, o usa una codificación que Frasario no puede leer. Vuelve a guardarlo como UTF-8 (en Excel: Guardar como, «CSV UTF-8»).',
     workbook:
       'Esto es un libro de Excel o un archivo ZIP. Guarda la hoja como «CSV UTF-8», o descomprime el ZIP, e importa ese archivo.',
     unknownKind:

@@ -57,7 +57,11 @@ export const importing = {
     unreadable:
       'Não foi possível abrir este arquivo. Salve-o no celular e escolha de novo.',
     encoding:
-      'A codificação deste arquivo não é UTF-8 nem UTF-16, e os acentos sairiam errados. Salve de novo como UTF-8 (no Excel: Salvar como, “CSV UTF-8”).',
+      'Este arquivo usa uma codificação que o Frasario não consegue ler, e o texto sairia assim: “{{word}}”. Salve de novo como UTF-8 (no Excel: Salvar como, “CSV UTF-8”).',
+    damaged:
+      'Este arquivo está danificado ou incompleto, e os acentos sairiam assim: “{{word}}”. Copie ou exporte de novo, ou abra em um editor de texto e salve como UTF-8.',
+    controlCodes:
+      'Este arquivo está cheio de caracteres de controle: não é texto, ou usa uma codificação que o Frasario não consegue ler. Salve de novo como UTF-8 (no Excel: Salvar como, “CSV UTF-8”).',
     workbook:
       'Isto é uma pasta de trabalho do Excel ou um ZIP. Salve a planilha como “CSV UTF-8”, ou descompacte o ZIP, e importe esse arquivo.',
     unknownKind:

@@ -1,25 +1,12 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { ensureString } from 'ensure-string';
 import { Refusal } from '../../utils/refusal';
+import { refuseIfGarbled } from './garbled';
 
 export const MAX_IMPORT_MEGABYTES = 64;
 
-const UNREADABLE_BYTE = '\ufffd';
-const SAMPLE_LENGTH = 100000;
-
-export const isGarbled = (text: string) => text.includes(UNREADABLE_BYTE);
-
-/** A few damaged characters cost only their records. When most accents are, the whole file is at fault. */
-export function isMostlyGarbled(text: string): boolean {
-  const first = text.indexOf(UNREADABLE_BYTE);
-  if (first < 0) {
-    return false;
-  }
-  const beyondAscii = text
-    .substring(first - SAMPLE_LENGTH, first + SAMPLE_LENGTH)
-    .replace(/[^\u0080-\uffff]+/g, '');
-  const damaged = beyondAscii.split(UNREADABLE_BYTE).length - 1;
-  return damaged * 2 > beyondAscii.length;
-}
+/** How a ZIP archive (such as .xlsx) and an old .xls begin. */
+const WORKBOOKS = ['PK\x03\x04', 'ÐÏ\x11à'];
+const BINARY = /^(?:%PDF|‰PNG|ÿØÿ|[^]{0,200}\0{4})/;
 
 export function refuseIfTooLarge(bytes: number): void {
   if (bytes > MAX_IMPORT_MEGABYTES * 1024 * 1024) {
@@ -29,5 +16,16 @@ export function refuseIfTooLarge(bytes: number): void {
   }
 }
 
-/** Reads UTF-8 and UTF-16. Bytes of any other encoding come out garbled. */
-export const decode = (bytes: Uint8Array): string => legacyHookDecode(bytes);
+/** The text of a file in UTF-8, UTF-16 or Windows-1252. Anything else is refused. */
+export function decode(bytes: Uint8Array): string {
+  refuseIfTooLarge(bytes.length);
+  const text = ensureString(bytes);
+  if (WORKBOOKS.some(signature => text.startsWith(signature))) {
+    throw new Refusal('importing.errors.workbook');
+  }
+  if (BINARY.test(text)) {
+    throw new Refusal('importing.errors.unknownKind');
+  }
+  refuseIfGarbled(text);
+  return text;
+}

@@ -3,7 +3,7 @@ import { readableAuthors } from '../capture/authors';
 import { cleanLine, cleanText } from './clean';
 import { LONE_NOTE, type BookDetails } from './content';
 import { readDate, readTimestamp } from './dates';
-import { isGarbled } from './decode';
+import { isGarbled } from './garbled';
 import type { Reader, Shelf } from './shelf';
 
 const fieldsOf = (value: unknown): Record<string, unknown> => Object(value);

@@ -5,7 +5,7 @@ import { isGoodreads, readGoodreads } from './csv/goodreads';
 import { findHeader } from './csv/header';
 import { isReadwise, readReadwise } from './csv/readwise';
 import { readSpreadsheet } from './csv/spreadsheet';
-import { decode, isMostlyGarbled, refuseIfTooLarge } from './decode';
+import { decode } from './decode';
 import { fitBooks } from './fit';
 import { isClippings, readClippings } from './kindle/clippings';
 import { isKindleNotebook, readKindleNotebook } from './kindle/notebookHtml';
@@ -18,7 +18,6 @@ export interface ReadOptions {
 }
 
 const HEAD_LENGTH = 64 * 1024;
-const ZIP_SIGNATURE = 'PK\x03\x04';
 
 const withoutCodeFence = (text: string) =>
   text.startsWith('```') ? text.trimEnd().replace(/^```.*|```$/g, '') : text;
@@ -54,27 +53,13 @@ function chooseReader(
     : ['spreadsheet', readSpreadsheet(sheet, shelf)];
 }
 
-function refuseUnlessText(text: string): void {
-  if (text.startsWith(ZIP_SIGNATURE)) {
-    throw new Refusal('importing.errors.workbook');
-  }
-  if (isMostlyGarbled(text)) {
-    const isBinary = /^%PDF|\0\0/.test(text.slice(0, HEAD_LENGTH));
-    throw new Refusal(
-      isBinary ? 'importing.errors.unknownKind' : 'importing.errors.encoding',
-    );
-  }
-}
-
 /** Tells a file's format from its content and reads it, or throws a `Refusal`. */
 export function* readFile(
   bytes: Uint8Array,
   options: ReadOptions = {},
 ): Work<FileContent> {
-  refuseIfTooLarge(bytes.length);
   const text = withoutCodeFence(decode(bytes));
   yield;
-  refuseUnlessText(text);
   const shelf = createShelf();
   const [format, reading] = chooseReader(text, shelf, options);
   yield* reading;

@@ -1,10 +1,14 @@
 import Papa from 'papaparse';
+import { GARBLED } from '../garbled';
 
 const FORMULA = /^(?='*[=+\-@＝＋－＠])/;
 const DISARMED_FORMULA = /^'(?='*[=+\-@＝＋－＠])/;
 
-/** What UTF-8 or a spreadsheet would lose is written as spreadsheets write it: NUL is `_x0000_`. */
-const UNWRITABLE = /[\0\r\ufeff\ufffd\p{Cs}]|_(?=x[\dA-F]{4})/gu;
+/** What UTF-8, a spreadsheet or an import would lose is written as spreadsheets write it: NUL is `_x0000_`. */
+const UNWRITABLE = new RegExp(
+  `[\\0\\r\\ufeff\\p{Cs}]|(?=${GARBLED.source}).|_(?=x[\\dA-F]{4})`,
+  'gu',
+);
 const ESCAPED = /_x([\dA-F]{4})_/g;
 
 const LIST_SEPARATOR = ', ';

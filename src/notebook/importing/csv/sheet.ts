@@ -1,6 +1,6 @@
 import type { Work } from '../../../utils/work';
 import { dateOrder } from '../dates';
-import { isGarbled } from '../decode';
+import { isGarbled } from '../garbled';
 import type { Shelf } from '../shelf';
 import type { Header } from './header';
 import { createRow, isOwnExport, type SheetRow } from './row';

@@ -1,5 +1,5 @@
 import type { BookDetails } from '../content';
-import { isGarbled } from '../decode';
+import { isGarbled } from '../garbled';
 import type { Shelf } from '../shelf';
 import type { ClippingType } from './details';
 
