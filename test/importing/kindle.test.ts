@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { EMPTY_NOTEBOOK } from '../../src/notebook/notebook';
 import {
   highlight,
@@ -90,6 +91,48 @@ test.each([
 ])('reads the title line "%s"', (line, title, author) => {
   const [book] = read(highlight(1, 'Words', line)).books;
   expect([book.title, book.author]).toEqual([title, author]);
+});
+
+test('a record reads the same whatever came before it', () => {
+  const number = fc.constantFrom(
+    '7',
+    '12-13',
+    '1201-2',
+    '1.881 a 1.882',
+    '1 881',
+    'xiv',
+  );
+  const details = fc
+    .tuple(
+      fc.constantFrom(
+        'Your Highlight on page',
+        'Tu subrayado en la posición',
+        'Loc.',
+      ),
+      number,
+      fc.option(number.map(range => `| Location ${range}`)),
+      fc.constantFrom('| Added on 4 March 2024 10:05:00', '| 5 May 2021', ''),
+    )
+    .map(parts => parts.filter(Boolean).join(' '));
+  fc.assert(
+    fc.property(fc.array(details, { maxLength: 20 }), lines => {
+      const first = highlight(1, 'First');
+      const records = lines.map((line, index) =>
+        record(line, '- page 1 of 2', `Book ${index}`),
+      );
+      expect(read(first + records.join('')).books.slice(1)).toEqual(
+        records.flatMap(alone => read(first + alone).books.slice(1)),
+      );
+    }),
+    { seed: 5, numRuns: 40 },
+  );
+});
+
+test('details full of numbers hold nothing up', () => {
+  const file =
+    highlight(`${'1 '.repeat(40)}x`, 'first') +
+    highlight(`${'111 '.repeat(80)}y`, 'second');
+  expect(quotesIn(file)).toHaveLength(2);
 });
 
 test('drops a leftover only where a highlight of its book covers it', () => {

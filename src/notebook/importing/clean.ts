@@ -1,7 +1,7 @@
 const ACCENTS = '\\u0300-\\u036f\\u1160-\\u11ff\\u3099\\u309a';
 const SEPARATE_ACCENT = new RegExp(`[${ACCENTS}]`);
 const UNTIDY_LINE = new RegExp(`[^\\S ]| {2}|[\\0\\u200b${ACCENTS}]`);
-const UNTIDY_TEXT = new RegExp(`[\\r\\n\\u00a0${ACCENTS}]`);
+const UNTIDY_TEXT = new RegExp(`[\\r\\u00a0${ACCENTS}]|\\n(?<=[^\\S\\n]\\n)`);
 
 /** Normalizing is a call to native code on Android, so it is made only when needed. */
 export const composed = (text: string) =>

@@ -33,12 +33,14 @@ const MONTH_THEN_DAY = new RegExp(
 );
 const YEAR_LAST = new RegExp(`^(\\d\\d?)[-/.](\\d\\d?)[-/.]${YEAR}`);
 const TIME =
-  /(\d\d?)[:hH]([0-5]\d)(?:(:[0-5]\d(?:\.\d{3})?)[.\d]*)?\s?(?:([apAP])\.?\s?[mM]|(Z\b|UTC$)|([+-](?:0\d|1[0-4])(?::?[0-5]\d)?$))?/;
+  /(\d\d?)[:hH]([0-5]\d(?::[0-5]\d(?:\.\d{3})?)?)[.\d]*\s?(?:([apAP])\.?\s?[mM]|(Z\b|UTC$)|([+-](?:0\d|1[0-4])(?::?[0-5]\d)?$))?/;
 /** Chinese, Japanese and Korean put these before the time. */
 const AFTERNOON = /下午|晚上|午後|오후/;
 const MORNING = /上午|凌晨|午前|오전/;
 
 const twoDigits = (number: number) => (number < 10 ? '0' : '') + number;
+
+const HOURS = Array.from({ length: 24 }, (_, hour) => `T${twoDigits(hour)}:`);
 
 const monthNumber = (name = '') =>
   MONTH_STARTS.get(name.slice(0, 3)) ?? MONTH_STARTS.get(name.slice(0, 4));
@@ -94,19 +96,20 @@ export function readDate(text: string, dayFirst = true): FileDate | undefined {
   }
   const {
     1: hours,
-    2: minutes,
-    3: seconds = ':00',
-    4: half = latest.half,
-    5: utc,
-    6: offset = '',
+    2: minutes = '',
+    3: half = latest.half,
+    4: utc,
+    5: offset = '',
   } = time;
-  const hour = half
-    ? (Number(hours) % 12) + ('pP'.includes(half) ? 12 : 0)
-    : Number(hours);
-  return hour < 24
-    ? `${latest.day}T${twoDigits(hour)}:${minutes}${seconds}${
-        utc ? 'Z' : offset
-      }`
+  const hour =
+    HOURS[
+      half
+        ? (Number(hours) % 12) + (half === 'p' || half === 'P' ? 12 : 0)
+        : Number(hours)
+    ];
+  const withSeconds = minutes.length > 2 ? minutes : `${minutes}:00`;
+  return hour
+    ? latest.day + hour + withSeconds + (utc ? 'Z' : offset)
     : latest.day;
 }
 

@@ -2,7 +2,10 @@ import { TEXT_FIELDS, type TextField } from '../../../contract/textFields';
 import { unique } from '../../utils/arrays';
 import type { Work } from '../../utils/work';
 import { LONE_NOTE, type FileBook, type FileQuote } from './content';
-import { RECORDS_A_STEP, type Shelf } from './shelf';
+import type { Shelf } from './shelf';
+
+const LONGEST_QUOTE = TEXT_FIELDS.quoteText.max;
+const LONGEST_PAGE = TEXT_FIELDS.page.max;
 
 const UP_TO_LAST_SENTENCE_END =
   /^[^]*(?:[.!?…]["”»’')]?\s|[。！？][」』”]?(?=[^]))/;
@@ -39,13 +42,13 @@ const mayNotFit = (field: TextField, text = '') =>
   text.length > TEXT_FIELDS[field].max;
 
 /** Most quotes are a short text and little else. */
-const isBare = ({ text, page, notes, tags, characters }: FileQuote) =>
+const isBare = ({ text, page = '', notes, tags, characters }: FileQuote) =>
   !(
-    mayNotFit('comment', notes?.join('\n\n')) ||
+    (notes && mayNotFit('comment', notes.join('\n\n'))) ||
     tags ||
     characters ||
-    mayNotFit('quoteText', text) ||
-    mayNotFit('page', page)
+    text.length > LONGEST_QUOTE ||
+    page.length > LONGEST_PAGE
   );
 
 type Shorten = <Text extends string | undefined>(
@@ -83,6 +86,17 @@ function* fitQuote(quote: FileQuote, shorten: Shorten): Generator<FileQuote> {
   }
 }
 
+function* fitQuotes(quotes: FileQuote[], shorten: Shorten): Work<FileQuote[]> {
+  const fitted: FileQuote[] = [];
+  for (const quote of quotes) {
+    for (const part of isBare(quote) ? [quote] : fitQuote(quote, shorten)) {
+      fitted.push(part);
+      yield;
+    }
+  }
+  return fitted;
+}
+
 /** The shelf's books, with every text within its field's limit. */
 export function* fitBooks(shelf: Shelf): Work<FileBook[]> {
   const books: FileBook[] = [];
@@ -94,17 +108,9 @@ export function* fitBooks(shelf: Shelf): Work<FileBook[]> {
       }
       return first as typeof text;
     };
-    const quotes: FileQuote[] = [];
-    for (const quote of book.quotes) {
-      if (!isBare(quote)) {
-        for (const part of fitQuote(quote, shorten)) {
-          quotes.push(part);
-          yield;
-        }
-      } else if (quotes.push(quote) % RECORDS_A_STEP === 0) {
-        yield;
-      }
-    }
+    const quotes = book.quotes.every(isBare)
+      ? book.quotes
+      : yield* fitQuotes(book.quotes, shorten);
     books.push({
       ...book,
       title: shorten('bookTitle', book.title),

@@ -18,11 +18,8 @@ export const GARBLED = new RegExp(
     'ï»¿',
   ].join('|'),
 );
-/** Most text is only this, which is much quicker to tell. */
-const ORDINARY = new RegExp(`^[\\0-\\x7fà-îð-ÿ¿¡${PUNCTUATION}]*$`);
 
-export const isGarbled = (text: string) =>
-  !ORDINARY.test(text) && GARBLED.test(text);
+export const isGarbled = (text: string) => GARBLED.test(text);
 
 /** What other encodings look like as Windows-1252. A sound word may too, but seldom. */
 const UNNATURAL = new RegExp(
@@ -49,7 +46,7 @@ const isForeign = (word: string) =>
 /** UTF-8 that ends in the middle of an accent or a curly quote. */
 const CUT_OFF = /[ÂÃâ]€?$/;
 /** UTF-16 without its mark, UTF-32, and Japanese mail's escapes. */
-const CONTROLS_THROUGHOUT = new RegExp('(?:[^\\0]\\0{1,3}){4}|\\x1b\\$B');
+const CONTROLS_THROUGHOUT = /(?:[^\0]\0{1,3}){4}|(?!\s)\p{Cc}\$B/u;
 
 /** The letters before the first accent are in group 1. Starting at the accent is quicker. */
 const ACCENTED_WORD = `[${BEYOND_ASCII}](?<=(?:^|[^A-Za-z${BEYOND_ASCII}])([A-Za-z]*).)[A-Za-z${BEYOND_ASCII}]{0,20}`;

@@ -7,8 +7,9 @@ import { isReadwise, readReadwise } from './csv/readwise';
 import { readSpreadsheet } from './csv/spreadsheet';
 import { decode } from './decode';
 import { fitBooks } from './fit';
-import { isClippings, readClippings } from './kindle/clippings';
+import { readClippings } from './kindle/clippings';
 import { isKindleNotebook, readKindleNotebook } from './kindle/notebookHtml';
+import { isClippings } from './kindle/records';
 import { isKoreader, readKoreader } from './koreader';
 import { createShelf, type Shelf } from './shelf';
 

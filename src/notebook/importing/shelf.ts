@@ -12,8 +12,18 @@ import {
 /** The shape of every format's reader: it puts what it finds on a shelf. */
 export type Reader<Source> = (source: Source, shelf: Shelf) => Work<void>;
 
+const RECORDS_A_STEP = 64;
+
 /** For the quickest loops, where yielding at each record would cost more than reading it. */
-export const RECORDS_A_STEP = 64;
+export function* inSteps<T>(
+  items: readonly T[],
+  visit: (item: T) => void,
+): Work<void> {
+  for (let start = 0; start < items.length; start += RECORDS_A_STEP) {
+    items.slice(start, start + RECORDS_A_STEP).forEach(visit);
+    yield;
+  }
+}
 
 export type Shelf = ReturnType<typeof createShelf>;
 
@@ -44,16 +54,14 @@ export function createShelf() {
     const key = title
       ? `${copy}|${seriesNumber}|${bookKey(details)}`
       : NO_BOOK_KEY;
-    const namesakes = byTitle.get(titleKey(title)) ?? [];
+    const plainTitle = titleKey(title);
+    const namesakes = byTitle.get(plainTitle) ?? [];
     let book =
       byKey.get(key) ?? (copy ? undefined : bestNamesake(namesakes, details));
     if (!book) {
       book = { key, title, date: details.date, quotes: [] };
       books.push(book);
-      byTitle.set(
-        titleKey(title),
-        [...namesakes, book].slice(0, MOST_NAMESAKES),
-      );
+      byTitle.set(plainTitle, [...namesakes, book].slice(0, MOST_NAMESAKES));
     }
     byKey.set(key, book);
     return book;

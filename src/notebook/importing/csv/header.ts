@@ -19,6 +19,10 @@ const NAMES_BY_COLUMN = Object.entries(COLUMN_NAMES).map(
   ([column, names]) => [column as Column, names.split(' ')] as const,
 );
 
+/** A line of one column has none, and counts as separated by commas. */
+const delimitersOf = (line: string) =>
+  DELIMITERS.filter(sign => sign === ',' || line.includes(sign));
+
 function readHeader(line: string, delimiter: string, end: number): Header {
   const labels = Papa.parse<string[]>(line, { delimiter }).data[0] ?? [];
   const names = labels.map(keyword);
@@ -42,12 +46,9 @@ export function findHeader(head: string): Header | undefined {
     index <= MOST_LINES_ABOVE && (line = nextLine.exec(head));
     index++
   ) {
-    for (const delimiter of DELIMITERS) {
-      const header = readHeader(
-        line[0].slice(0, LONGEST_HEADER),
-        delimiter,
-        nextLine.lastIndex,
-      );
+    const written = line[0].slice(0, LONGEST_HEADER);
+    for (const delimiter of delimitersOf(written)) {
+      const header = readHeader(written, delimiter, nextLine.lastIndex);
       const { text, title, author } = header.columns;
       const named = Object.keys(header.columns).length;
       // One known word is a header only at the very top. Further down it is just a word.

@@ -19,14 +19,11 @@ export interface Stack {
 /** No reader marks one place this often, and a bound keeps an odd file from taking hours. */
 const MOST_AT_ONE_PLACE = 100;
 
-export const byPlace = (clippings: readonly Clipping[]) =>
-  [...clippings].sort((a, b) => a.first - b.first);
+export const byPlace = (a: Clipping, b: Clipping) => a.first - b.first;
 
 /** Of clippings that start at or before a place, those that reach it. */
 export function reaching(clippings: readonly Clipping[], place: number) {
-  const found = clippings.filter(
-    ({ last, isLeftover }) => last >= place && !isLeftover,
-  );
+  const found = clippings.filter(({ last }) => last >= place);
   return found.length > MOST_AT_ONE_PLACE
     ? found.slice(-MOST_AT_ONE_PLACE)
     : found;

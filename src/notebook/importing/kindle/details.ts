@@ -11,8 +11,12 @@ const BOOKMARK =
   /bookmark|marcador|signet|lesezeichen|segnalibro|bladwijzer|закладка|书签|書籤|ブックマーク/i;
 const NOTE = /\bnot(?:[ae]|iz|itie)\b|заметка|笔记|筆記|备注|メモ/i;
 
-const NUMBER = '\\d+(?:[.,\\s]\\d\\d\\d(?!\\d))*';
-const RANGE = `(${NUMBER})(?: ?(?:[-–—]|a|à|bis|to|t/m) ?(${NUMBER}))?`;
+const SPACE = '[^\\S\\r\\n]';
+const THOUSANDS = `(?:[.,]|${SPACE})\\d\\d\\d(?!\\d)`;
+const UP_TO = `${SPACE}?(?:[-–—à]|a\\u0300?|bis|to|t/m)${SPACE}?`;
+const NUMBER = `\\d+(?:${THOUSANDS})*`;
+/** It takes all that it can or nothing, so a row of them has only one way to match. */
+export const RANGE = `(${NUMBER})(?:${UP_TO}(${NUMBER})|(?!${UP_TO}\\d))(?!\\d|${THOUSANDS})`;
 const ROMAN_RANGE = '([ivxlcdm]+)(?:[-–]([ivxlcdm]+))?\\b';
 
 const PAGE = new RegExp(
@@ -40,9 +44,9 @@ export function readType(details: string): ClippingType {
 const digitsOf = (number: string) =>
   number.length < 5 ? number : number.replace(/\D/g, '');
 
-function toSpan(start: string, end = start): PageSpan | undefined {
+export function toSpan(start = '', end = start): PageSpan | undefined {
   const span = { first: Number(digitsOf(start)), last: Number(digitsOf(end)) };
-  if (!Number.isSafeInteger(span.first)) {
+  if (!start || !Number.isSafeInteger(span.first)) {
     return undefined;
   }
   // A range may be shortened, as in 1201-2.
@@ -51,13 +55,14 @@ function toSpan(start: string, end = start): PageSpan | undefined {
     : pageSpan(`${span.first}-${digitsOf(end)}`);
 }
 
+export const toPage = (first?: string, last = first) =>
+  first === last ? first : `${first}-${last}`;
+
 export function readPlace(details: string): Place {
-  const page = PAGE.exec(details) ?? PAGE_WORD_LAST.exec(details);
-  const firstPage = page?.[1] ?? page?.[3];
-  const lastPage = page?.[2] ?? page?.[4] ?? firstPage;
-  const range = LOCATION.exec(details);
+  const page = PAGE.exec(details) ?? PAGE_WORD_LAST.exec(details) ?? [];
+  const locations = LOCATION.exec(details) ?? [];
   return {
-    page: firstPage === lastPage ? firstPage : `${firstPage}-${lastPage}`,
-    locations: range ? toSpan(range[1]!, range[2]) : undefined,
+    page: toPage(page[1] ?? page[3], page[2] ?? page[4]),
+    locations: toSpan(locations[1], locations[2]),
   };
 }

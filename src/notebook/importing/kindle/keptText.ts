@@ -1,7 +1,11 @@
+import { cleanText } from '../clean';
 import type { BookDetails } from '../content';
 import { isGarbled } from '../garbled';
 import type { Shelf } from '../shelf';
 import type { ClippingType } from './details';
+
+/** Most highlights have nothing to tidy or to doubt, which this tells in one pass. */
+const NOT_PLAIN = /[^ -~à-îñ-ÿÁÉÍÓÚ¿¡«»‘’“”–—…](?<![^ ]\n)/;
 
 /** In any language, the publisher's limit is a sentence in angle brackets. A tag of code is not. */
 const LIMIT_NOTICE = /^[<＜](?=.*(?: .+ |[\u3040-\u9fff]))[^<>="]{8,200}[>＞]$/;
@@ -18,18 +22,23 @@ function withoutLimitNotice(text: string): string {
     : text.replace(TRAILING_LIMIT_NOTICE, '').trim();
 }
 
-/** The part of a Kindle's record that is worth keeping, if any. The rest is listed as skipped. */
+export type KindleBook = ReturnType<typeof kindleBook>;
+
+export const kindleBook = ({ title, author }: BookDetails) => ({
+  title,
+  author,
+  hasGarbledName: isGarbled(`${title} ${author}`),
+});
+
+/** The part of a record's trimmed text that is worth keeping, if any. The rest is listed as skipped. */
 export function keptText(
-  { type, text }: { type: ClippingType; text: string },
-  { title, author = '' }: BookDetails,
+  { type, text: written }: { type: ClippingType; text: string },
+  { title, hasGarbledName }: KindleBook,
   shelf: Shelf,
 ): string {
-  if (
-    type === 'bookmark' ||
-    isGarbled(text) ||
-    isGarbled(title) ||
-    isGarbled(author)
-  ) {
+  const isPlain = !NOT_PLAIN.test(written);
+  const text = isPlain ? written : cleanText(written);
+  if (type === 'bookmark' || (!isPlain && isGarbled(text)) || hasGarbledName) {
     shelf.skip(type === 'bookmark' ? 'bookmark' : 'garbled', title, text);
     return '';
   }

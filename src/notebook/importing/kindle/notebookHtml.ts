@@ -1,11 +1,11 @@
 import { Parser } from 'htmlparser2';
 import type { Work } from '../../../utils/work';
 import { readableAuthors } from '../../capture/authors';
-import { cleanLine, cleanText } from '../clean';
+import { cleanLine } from '../clean';
 import { LONE_NOTE, type FileQuote } from '../content';
 import type { Reader } from '../shelf';
 import { readPlace, readType } from './details';
-import { keptText } from './keptText';
+import { keptText, kindleBook } from './keptText';
 
 const ROLES = [
   'bookTitle',
@@ -92,15 +92,15 @@ export const readKindleNotebook: Reader<string> = function* (html, shelf) {
   const blocks = yield* readBlocks(html);
   const lineOf = (role: Block['role']) =>
     cleanLine(blocks.find(block => block.role === role)?.text);
-  const book = {
+  const book = kindleBook({
     title: lineOf('bookTitle'),
     author: readableAuthors(lineOf('authors')),
-  };
+  });
   let highlight: FileQuote | undefined;
 
   function readEntry(heading: string, written: string) {
     const { type, ...place } = readHeading(heading);
-    const whole = cleanText(written.replace(/ +/g, ' ').replace(/\n /g, '\n'));
+    const whole = written.replace(/ +/g, ' ').replace(/\n /g, '\n').trim();
     const text = keptText({ type, text: whole }, book, shelf);
     highlight = type === 'highlight' ? undefined : highlight;
     if (!text) {

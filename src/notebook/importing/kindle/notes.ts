@@ -4,7 +4,7 @@ import { byPlace, reaching, type Clipping, type Stack } from './clipping';
 /** The last draft of each note, by place. A page holds many notes, so there a draft must also begin the next. */
 export function* withoutDrafts({ notes, scale }: Stack): Work<Clipping[]> {
   const kept: Clipping[] = [];
-  for (const note of byPlace(notes)) {
+  for (const note of notes.sort(byPlace)) {
     const draft = kept[kept.length - 1];
     if (
       draft?.first === note.first &&
@@ -27,12 +27,12 @@ const likeliestFor = (note: Clipping) => (a: Clipping, b: Clipping) =>
   Number(b.quote.date === note.quote.date) -
     Number(a.quote.date === note.quote.date);
 
-/** Gives each note, in order of place, to the highlight that holds it. Returns those that have none. */
+/** Gives each note to the highlight that holds it, and returns those that have none. Both come in order of place. */
 export function* attachNotes(
   notes: Clipping[],
   highlights: Clipping[],
 ): Work<Clipping[]> {
-  const ahead = byPlace(highlights).reverse();
+  const ahead = [...highlights].reverse();
   const lone: Clipping[] = [];
   let holding: Clipping[] = [];
   for (const note of notes) {

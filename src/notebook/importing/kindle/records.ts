@@ -1,7 +1,10 @@
-import { cleanText } from '../clean';
+import { without } from '../../../utils/arrays';
+import type { Work } from '../../../utils/work';
 import type { FileDate } from '../content';
 import { readDate } from '../dates';
-import { readPlace, readType, type ClippingType, type Place } from './details';
+import type { Shelf } from '../shelf';
+import { toPage, toSpan, type ClippingType, type Place } from './details';
+import { DETAILS_LINE, learnWording, type Wording } from './wording';
 
 export interface KindleRecord extends Place {
   titleLine: string;
@@ -10,20 +13,15 @@ export interface KindleRecord extends Place {
   text: string;
 }
 
-const LONGEST_DETAILS = 400;
+const SEPARATOR = '==========';
+const CHARACTERS_A_STEP = 16 * 1024;
+const MOST_LINES_TRIED = 30;
+const MOST_WORDINGS = 12;
 
-export const SEPARATOR = '==========';
-
-/** A dash, and a number further on. A title may look so too, but then the real one follows it. */
-export const DETAILS_LINE = /[-–—](?=.*\d).+(?!.)(?!\r?\n[-–—].*\|)/.source;
-/** The title comes just before the details. It may be missing, or an editor may have put lines above it. */
-const RECORD_HEAD = new RegExp(
-  `^(?:(\\S.*)[\\r\\n]\\s*){0,4}?(${DETAILS_LINE})\\s*`,
-);
 const ON_ITS_OWN_LINE = /(?<=[\r\n][ \t\ufeff]*)={10}[ \t]*(?:[\r\n\ufeff]|$)/y;
 
 /** Where the record that starts here ends. Signs within a line of a highlight separate nothing. */
-export function recordEnd(file: string, start: number): number {
+function recordEnd(file: string, start: number): number {
   let at = start - 1;
   do {
     at = ON_ITS_OWN_LINE.lastIndex = file.indexOf(SEPARATOR[0]!, at + 1);
@@ -31,23 +29,91 @@ export function recordEnd(file: string, start: number): number {
   return at < 0 ? file.length : at;
 }
 
-export function readRecord(record: string): KindleRecord | undefined {
-  const head = RECORD_HEAD.exec(record);
-  if (!head || head[2]!.length > LONGEST_DETAILS) {
+function readAs(
+  { head, type, pageGroup, locationGroup, romanPage }: Wording,
+  record: string,
+): KindleRecord | undefined {
+  const groups = head.exec(record);
+  if (!groups) {
     return undefined;
   }
-  const details = cleanText(head[2]!);
-  const lastBar = details.lastIndexOf('|');
-  const date = readDate(details.slice(lastBar + 1));
-  const beforeDate = date && lastBar > 0 ? details.slice(0, lastBar) : details;
-  const { page, locations } = readPlace(beforeDate);
-  const text = cleanText(record.slice(head[0].length));
   return {
-    titleLine: head[1] ?? '',
-    type: readType(beforeDate),
-    page,
-    locations,
-    date,
-    text,
+    titleLine: groups[1] ?? '',
+    type,
+    page: pageGroup
+      ? toPage(groups[pageGroup], groups[pageGroup + 1])
+      : romanPage,
+    locations: locationGroup
+      ? toSpan(groups[locationGroup], groups[locationGroup + 1])
+      : undefined,
+    date: readDate(groups[groups.length - 1]!),
+    text: record.slice(groups[0].length),
   };
+}
+
+/** A file has thousands of records in a handful of wordings, so each is worked out once. */
+function createRecordReader() {
+  let latestFirst: Wording[] = [];
+
+  function tryWording(wording: Wording | undefined, written: string) {
+    const record = wording && readAs(wording, written);
+    if (record && wording !== latestFirst[0]) {
+      latestFirst = [wording, ...without(latestFirst, wording)].slice(
+        0,
+        MOST_WORDINGS,
+      );
+    }
+    return record;
+  }
+
+  return function readRecord(written: string): KindleRecord | undefined {
+    for (const wording of latestFirst) {
+      const record = tryWording(wording, written);
+      if (record) {
+        return record;
+      }
+    }
+    return tryWording(learnWording(written), written);
+  };
+}
+
+/** A list in a Markdown file also has dashes and digits, so it takes more than such a line. */
+export function isClippings(head: string): boolean {
+  const readRecord = createRecordReader();
+  const hasSeparator = head.includes(SEPARATOR);
+  const lines = head.match(new RegExp(`^${DETAILS_LINE}`, 'gm')) ?? [];
+  return lines.slice(0, MOST_LINES_TRIED).some(line => {
+    const { date, page, locations } = readRecord(line) ?? {};
+    const hasPlace = page ?? locations;
+    return hasSeparator ? hasPlace || line.includes('|') : hasPlace && date;
+  });
+}
+
+export function* eachRecord(
+  file: string,
+  shelf: Shelf,
+  visit: (record: KindleRecord, order: number) => void,
+): Work<void> {
+  const readRecord = createRecordReader();
+  let start = 0;
+  let order = 0;
+
+  function readUpTo(limit: number) {
+    while (start < limit) {
+      const end = recordEnd(file, start);
+      const written = file.slice(start, end).trim();
+      const record = readRecord(written);
+      if (record) {
+        visit(record, order++);
+      } else if (written) {
+        shelf.skip('unreadable', undefined, written);
+      }
+      start = end + SEPARATOR.length;
+    }
+  }
+
+  while (start < file.length) {
+    yield start / file.length;
+    readUpTo(Math.min(start + CHARACTERS_A_STEP, file.length));
+  }
 }
