@@ -1,7 +1,11 @@
 import { captureTours } from './capture';
 import { libraryTours } from './library';
+import { linksTours } from './links';
 import { settingsTours } from './settings';
 
-export const TOURS = [captureTours, libraryTours, settingsTours].flatMap(
-  tours => Object.entries(tours),
-);
+export const TOURS = [
+  captureTours,
+  libraryTours,
+  linksTours,
+  settingsTours,
+].flatMap(tours => Object.entries(tours));

@@ -42,6 +42,7 @@ async function openWith(guide: Guide, fields: Partial<ShareLink>) {
 export const linksTours: Record<string, Tour> = {
   links: {
     notebook: 'sample',
+    publishes: true,
     async walk(guide) {
       const { t, tap, see, stop, page } = guide;
       await openLinks(guide);

@@ -7,6 +7,7 @@ import { themedStyles } from '../../context/ThemeContext';
 import { useFormats } from '../../hooks/useFormats';
 import { isLive } from '../../notebook/links/state';
 import type { ShareLink } from '../../types/shareLink';
+import { spoken } from '../../utils/dotted';
 import {
   ActionButton,
   AppText,
@@ -94,7 +95,7 @@ function NextStep({ link }: { link: ShareLink }) {
     status !== 'expired' && (
       <>
         <Touchable
-          label={`${t('links.copy')}, ${address}`}
+          label={spoken(t('links.copy'), address)}
           style={styles.address}
           onPress={copy}
         >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePresent } from '../../context/OverlayContext';
 import { setFields } from '../../hooks/useCheckedForm';
 import { LINK_SCOPES, type LinkScope } from '../../types/shareLink';
+import { spoken } from '../../utils/dotted';
 import {
   ActionButton,
   AppText,
@@ -58,7 +59,7 @@ export function ScopeField({ form }: { form: UseFormReturn<LinkFields> }) {
             <TouchablePanel
               key={scope}
               role="radio"
-              label={`${title}, ${detail}`}
+              label={spoken(title, detail)}
               aria-checked={scope === chosen}
               onPress={() => choose(scope)}
             >

@@ -43,7 +43,7 @@ export const links = {
     publishing: 'Publicando…',
     waiting: 'Esperando conexión',
     error: 'No se pudo publicar',
-    expired: 'Vencido',
+    expired: 'Caducado',
     paused: 'Falta tu confirmación',
     draft: 'Borrador',
   },
@@ -100,7 +100,7 @@ export const links = {
   favoritesOnly: 'Solo favoritas',
   limits: {
     title: 'Límites',
-    hint: 'Spoilers, favoritas, etiquetas, vencimiento',
+    hint: 'Spoilers, favoritas, etiquetas, caducidad',
   },
   stop: {
     title: 'Hasta una página',
@@ -120,7 +120,7 @@ export const links = {
     noMatch: 'Ninguna etiqueta coincide. Prueba con parte del nombre.',
   },
   expiry: {
-    title: 'Vence',
+    title: 'Caduca',
     never: 'Nunca',
     inDays_one: 'En {{count, number}} día',
     inDays_other: 'En {{count, number}} días',

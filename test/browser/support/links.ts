@@ -13,7 +13,9 @@ export async function startLink(app) {
 
 /** From the preview: publishes, copies the link, and opens it in the recipient's tab. */
 export async function publishAndOpen(app) {
-  await app.tap('Publish', 'Copy link');
+  await app.tap('Publish');
+  await app.dialog(/^Link for/).waitFor();
+  await app.tap('Copy link');
   await published(app);
   const tab = await app.page.context().newPage();
   await tab.goto(await copiedText(app));
