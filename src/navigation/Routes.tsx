@@ -4,6 +4,7 @@ import {
   type StackNavigationOptions,
 } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../context/ThemeContext';
 import { AboutScreen } from '../screens/AboutScreen';
@@ -40,7 +41,10 @@ const EDITOR: StackNavigationOptions = {
   presentation: 'modal',
   animation: 'slide_from_bottom',
 };
-const STILL: StackNavigationOptions = { animation: 'none' };
+/** On iOS, no animation at all would also turn swiping back off. */
+const STILL: StackNavigationOptions = {
+  animation: Platform.OS === 'ios' ? 'fade' : 'none',
+};
 
 export function Routes() {
   const { dark, colors } = useTheme();

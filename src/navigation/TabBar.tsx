@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText, Glyph, Touchable } from '../components/common';
 import { MAX_BAR_TEXT_SCALE, TAB_BAR_HEIGHT } from '../constants/theme';
 import { themedStyles } from '../context/ThemeContext';
@@ -29,6 +29,9 @@ const TABS = {
   },
 } as const;
 
+/** iOS has no trait for a tab, and would not say that it can be tapped. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -41,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             label={t(label)}
             aria-selected={active}
             style={styles.tab}

@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { ActionButton, Gone, Screen } from '../components/common';
-import { Stepper } from '../components/common/Stepper';
+import { ActionButton, Gone, Screen, Stepper } from '../components/common';
 import { CardStage } from '../components/image/CardStage';
 import { StylePicker } from '../components/image/StylePicker';
 import { useCardSharing } from '../components/image/useCardSharing';

@@ -70,6 +70,22 @@ test('a list is made, filled, reordered without dragging, and renamed', async ()
   ]);
 });
 
+test('a book is dragged to its place in a list', async () => {
+  const app = await openApp(full);
+  await app.tap('Library', 'Lists', 'Classics');
+  const { x, y, height } = await app.control('Emma').boundingBox();
+  const { mouse } = app.page;
+  await mouse.move(x + 100, y + 20);
+  await mouse.down();
+  // The gesture starts with a long press.
+  await app.page.waitForTimeout(1200);
+  await mouse.move(x + 100, y + 40 + height, { steps: 12 });
+  await mouse.up();
+  await expectOrder(app, BOOKS, ['Walden', 'Emma']);
+  await app.tap('Move or remove Walden');
+  await app.see('Move down');
+});
+
 test('each delete can be undone at once', async () => {
   const app = await openApp(full);
   await app.tap(

@@ -5,11 +5,11 @@ import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/ThemeContext';
 import { dotted } from '../../utils/dotted';
 import {
-  AppText,
   Chip,
   Chips,
   Inline,
   Labelled,
+  LiveText,
   Notice,
   Panel,
   Stack,
@@ -49,9 +49,9 @@ export function CoverField({ control, cover }: CoverFieldProps) {
             text={t('covers.needsConnection')}
           />
         ) : (
-          <AppText role="status" variant="small" tone="muted">
+          <LiveText variant="small" tone="muted">
             {t(fetchingId ? 'covers.fetching' : HINTS[lookup.status])}
-          </AppText>
+          </LiveText>
         )}
         {lookup.status === 'found' && (
           <View

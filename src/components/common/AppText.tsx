@@ -1,6 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { TYPE, type TextVariant, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -32,6 +33,12 @@ export function AppText({
       {...props}
     />
   );
+}
+
+/** Text that a screen reader says whenever it changes. */
+export function LiveText(props: AppTextProps & { children: string }) {
+  useAnnouncement(props.children);
+  return <AppText role="status" {...props} />;
 }
 
 const styles = StyleSheet.create({

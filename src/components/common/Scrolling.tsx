@@ -19,11 +19,11 @@ export function ScrollingBody({ children }: PropsWithChildren) {
   );
 }
 
-/** Keeps the field in use, and the line of suggestions under it, above the keyboard. */
+/** Keeps the field in use, and the line of suggestions under it, above the keyboard and a footer. */
 export function ScrollingForm({ children }: PropsWithChildren) {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={TOUCH_TARGET * 2}
+      bottomOffset={TOUCH_TARGET * 3.5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, styles.sections]}
     >

@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useLayer } from '../../context/OverlayContext';
 import { themedStyles } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReveal } from '../../hooks/useReveal';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -40,6 +41,7 @@ export function Sheet({
   const { t } = useTranslation();
   const layer = useLayer();
   const paddingBottom = useSafeAreaInsets().bottom;
+  useAnnouncement(title);
   const reveal = useReveal();
   const dragged = useSharedValue(0);
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { TextVariant } from '../../constants/theme';
-import { AppText } from './AppText';
+import { LiveText } from './AppText';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
 
@@ -30,14 +30,9 @@ export function Stepper({
         disabled={index === 0}
         onPress={() => onChange(index - 1)}
       />
-      <AppText
-        aria-live="polite"
-        variant={variant}
-        centered
-        style={styles.title}
-      >
+      <LiveText variant={variant} centered style={styles.title}>
         {title}
-      </AppText>
+      </LiveText>
       <IconButton
         icon="chevron-right"
         label={labels.next}

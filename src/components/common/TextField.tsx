@@ -4,7 +4,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -64,7 +64,12 @@ export function TextField({
           <TextInput
             aria-label={label}
             placeholderTextColor={colors.muted}
-            selectionColor={colors.accent}
+            // Android paints the selection in this colour as it is, over the text's ground.
+            selectionColor={
+              Platform.OS === 'android' ? `${colors.accent}66` : colors.accent
+            }
+            cursorColor={colors.accent}
+            selectionHandleColor={colors.accent}
             keyboardAppearance={dark ? 'dark' : 'light'}
             style={[styles.input, props.multiline && styles.multiline, style]}
             onFocus={event => {

@@ -68,6 +68,8 @@ function ToastCard({ text, tone = 'good', action }: ToastCardProps) {
       {action && (
         <ActionButton
           look="plain"
+          // Or the toast's swipe takes over a tap that moves by two points.
+          cancelable={false}
           label={action.label}
           onPress={() => {
             Toast.hide();

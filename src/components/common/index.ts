@@ -23,6 +23,7 @@ export * from './Section';
 export * from './Segments';
 export * from './Sheet';
 export * from './Shield';
+export * from './Stepper';
 export * from './TextField';
 export * from './Toasts';
 export * from './Touchable';

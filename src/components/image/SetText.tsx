@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import {
+  Platform,
   StyleSheet,
   Text,
   View,
@@ -15,6 +16,8 @@ const RUNWAY = 4000;
 const LEEWAY = 6;
 /** Phones clip a text to its box, so each line's box is taller than any accent or descender. */
 const BOX_EMS = 2.4;
+/** iOS picks a face within its family by this. Android would look for another file. */
+const ITALIC = Platform.OS === 'ios' ? 'italic' : undefined;
 const DIRECTION_MARKS = { leftToRight: '\u200e', rightToLeft: '\u200f' };
 
 interface SetTextProps {
@@ -53,6 +56,7 @@ function SetLine({ block, line, color }: SetTextProps & { line: Line }) {
         style={{
           color,
           fontFamily: FONTS[face],
+          fontStyle: face === 'serifItalic' ? ITALIC : undefined,
           fontSize: size,
           lineHeight: size * BOX_EMS,
           letterSpacing: size * tracking,

@@ -1,8 +1,7 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingYear } from '../../notebook/reading/years';
-import { Panel } from '../common';
-import { Stepper } from '../common/Stepper';
+import { Panel, Stepper } from '../common';
 import { HeatMap } from './HeatMap';
 import { KindChart } from './KindChart';
 import { MostQuotedBooks, MostQuotedCharacters } from './MostQuoted';

@@ -7,6 +7,7 @@ import {
   Glyph,
   IconButton,
   Inline,
+  LiveText,
   Stack,
   Touchable,
 } from '../common';
@@ -43,9 +44,7 @@ export function SelectionBar({ selection, onSelectAll }: SelectionBarProps) {
   return (
     <Stack style={styles.bar}>
       <Inline wrap style={styles.summary}>
-        <AppText role="status" variant="strong">
-          {t('selection.count', { count })}
-        </AppText>
+        <LiveText variant="strong">{t('selection.count', { count })}</LiveText>
         <ActionButton
           look="plain"
           label={t('selection.all')}

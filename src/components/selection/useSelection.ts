@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { Id } from '../../types/model';
 
@@ -17,6 +18,8 @@ export function useSelection() {
       }),
     [],
   );
+  // The bar of actions would open behind the keyboard.
+  useEffect(() => ids && Keyboard.dismiss(), [ids]);
   useBackButton(useIsFocused() && ids ? stop : undefined);
   return {
     ids,
