@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import ReorderableList, {
   reorderItems,
   type ReorderableListReorderEvent,
@@ -88,7 +88,8 @@ export function ListScreen({ route }: ScreenProps<'List'>) {
           data={dropped ?? books}
           keyExtractor={book => book.id}
           onReorder={reorder}
-          panGesture={dragGesture}
+          // The list uses version 2's gestures, whose type has another name in version 3.
+          panGesture={dragGesture as unknown as PanGesture}
           windowSize={5}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
