@@ -9,7 +9,14 @@ export function ImportScreen() {
     return <ImportResult receipt={receipt} onUndo={() => undo(receipt)} />;
   }
   if (preview) {
-    return <ImportPreview preview={preview} onSave={save} onChoose={choose} />;
+    return (
+      <ImportPreview
+        key={preview.id}
+        preview={preview}
+        onSave={save}
+        onChoose={choose}
+      />
+    );
   }
   return <ImportGuide onChoose={choose} />;
 }

@@ -2,6 +2,8 @@ import { generateNotebook } from '../../dev/generateNotebook';
 import { removeBook } from '../../src/notebook/books';
 import { pendingDelete } from '../../src/notebook/links/takeDown';
 import { TABLE_NAMES } from '../../src/notebook/notebook';
+import { DRAFTS_KEY } from '../../src/services/drafts';
+import { createCoverImages } from '../../src/services/links/coverImages';
 import { DiskFullError } from '../../src/types/files';
 import { Cancelled } from '../../src/utils/work';
 import { allTextOf, rewrite } from '../storage/faultyFiles';
@@ -205,6 +207,15 @@ describe('replacing', () => {
     expect(await quoteCounts()).toEqual([0, 2]);
   });
 
+  test('settings that cannot be written are reported, and the notebook is replaced', async () => {
+    const phone = await startPhone();
+    const file = aFile({ quotes: [aQuote()] });
+    jest.spyOn(phone.keyValues, 'setItem').mockRejectedValueOnce(new Error());
+    expect((await phone.restore(file, 'replace')).settingsFailed).toBe(true);
+    expect(phone.store.get().quotes.size).toBe(1);
+    expect((await phone.restore(file, 'replace')).settingsFailed).toBe(false);
+  });
+
   test('a damaged copy is refused', async () => {
     const { phone } = await fullPhone();
     await phone.restore(aFile(), 'replace');
@@ -222,7 +233,13 @@ describe('deleting all data', () => {
   test('only the pending deletes of links are left on the phone', async () => {
     const { phone, link } = await fullPhone();
     await phone.restore(await phone.exported(), 'replace');
-    await phone.keyValues.setItem('quoteDraft', '{}');
+    const setItem = jest.spyOn(phone.keyValues, 'setItem');
+    await phone.keyValues.setItem(DRAFTS_KEY, '[]');
+    await createCoverImages({ platform: phone, store: phone.store }).hashAll(
+      [phone.store.get().books.all()[0].coverLocalPath],
+      {},
+    );
+    const keys = setItem.mock.calls.map(([key]) => key);
     await phone.backups.deleteAll();
 
     expect(phone.documents.paths()).toHaveLength(1);
@@ -230,7 +247,10 @@ describe('deleting all data', () => {
       /private thought|Thrown away|Book club/,
     );
     expect(phone.caches.paths()).toEqual([]);
-    expect(await phone.keyValues.getItem('quoteDraft')).toBeNull();
+    expect(await Promise.all(keys.map(phone.keyValues.getItem))).toEqual([
+      null,
+      null,
+    ]);
     expect(await phone.keyValues.getItem('settings')).not.toMatch(
       /My shelf|lastBackupAt/,
     );

@@ -23,7 +23,7 @@ export function BackupCounts({ counts }: { counts: SomeCounts }) {
   return hasAny(counts) ? (
     <Figures
       figures={COUNTED.map(name => ({
-        label: t(`backup.counts.${name}`),
+        name: `backup.counts.${name}`,
         count: counts[name] ?? 0,
       }))}
     />

@@ -1,3 +1,5 @@
+import type { ParseKeys } from 'i18next';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/ThemeContext';
@@ -5,18 +7,21 @@ import { useFormats } from '../../hooks/useFormats';
 import { AppText } from '../common';
 
 export interface Figure {
-  label: string;
+  /** What is counted, in words that agree with the count. */
+  name: ParseKeys;
   count: number;
 }
 
 /** Counts on tiles that wrap. Those at zero are left out. */
 export function Figures({ figures }: { figures: Figure[] }) {
   const styles = useStyles();
+  const { t } = useTranslation();
   const { number } = useFormats();
   return (
     <View style={styles.tiles}>
       {figures
         .filter(({ count }) => count > 0)
+        .map(({ name, count }) => ({ count, label: t(name, { count }) }))
         .map(({ label, count }) => (
           <View
             key={label}

@@ -14,7 +14,7 @@ import {
   RowGroup,
   Stack,
 } from '../common';
-import { Figures } from './Figures';
+import { Figures, type Figure } from './Figures';
 import { FORMAT_LOOKS } from './formatLooks';
 import { SkippedSheet } from './SkippedSheet';
 import type { Preview } from './useImport';
@@ -29,13 +29,13 @@ export const FileSummary = memo(function Summary({
   const present = usePresent();
   const { fileName, links } = preview;
   const { format, books, skipped, notices, lostToLimit } = preview.plan;
-  const figures = [
+  const figures: Figure[] = [
     ...QUOTE_FATES.map(fate => ({
-      label: t(`importScreen.totals.${fate}`),
+      name: `importScreen.totals.${fate}` as const,
       count: countQuotes(books, fate),
     })),
     {
-      label: t('importScreen.newBooks'),
+      name: 'importScreen.newBooks',
       count: books.filter(book => book.status === 'new').length,
     },
   ];

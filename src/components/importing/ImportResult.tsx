@@ -32,7 +32,7 @@ export function ImportResult({ receipt, onUndo }: ImportResultProps) {
       title={t('importScreen.title')}
       footer={
         <ActionButton
-          label={t('importScreen.done.openLibrary')}
+          label={t('importScreen.done.seeBooks')}
           onPress={() =>
             navigation.navigate('Tabs', { screen: 'Library' }, { pop: true })
           }
@@ -49,12 +49,12 @@ export function ImportResult({ receipt, onUndo }: ImportResultProps) {
         <Stack gap="sm">
           <Figures
             figures={[
-              { label: t('importScreen.totals.new'), count: outcome.newQuotes },
+              { name: 'importScreen.totals.new', count: outcome.newQuotes },
               {
-                label: t('importScreen.done.updated'),
+                name: 'importScreen.done.updated',
                 count: outcome.updatedQuotes,
               },
-              { label: t('importScreen.newBooks'), count: outcome.newBooks },
+              { name: 'importScreen.newBooks', count: outcome.newBooks },
             ]}
           />
           <ActionButton

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
 import { usePlatform } from '../../context/PlatformContext';
 import { useServices } from '../../context/ServicesContext';
 import { useConfirmLinkGains } from '../../hooks/useConfirmLinkGains';
@@ -10,6 +11,7 @@ import { linksGainingFromImport } from '../../notebook/importing/effects';
 import type { ImportChoice, ImportPlan } from '../../notebook/importing/plan';
 import { ruleContext } from '../../services/store';
 import type { PickedFile } from '../../types/files';
+import type { Id } from '../../types/model';
 import type { ShareLink } from '../../types/shareLink';
 import { stage } from '../../utils/pace';
 import { runInSlices, type WorkOptions } from '../../utils/work';
@@ -18,6 +20,8 @@ import { showToast } from '../common';
 import { usePickFile } from './usePickFile';
 
 export interface Preview {
+  /** Tells one reading of a file from the next. */
+  id: Id;
   fileName: string;
   plan: ImportPlan;
   /** The live links that the whole file would add to. */
@@ -47,7 +51,7 @@ export function useImport() {
   async function showPreview(file: PickedFile, options: WorkOptions) {
     const plan = await importer.preview(file, stage(options, 0, 0.8));
     const links = await linksGaining({ plan }, stage(options, 0.8, 1));
-    setStep({ preview: { fileName: file.name, plan, links } });
+    setStep({ preview: { id: uuid(), fileName: file.name, plan, links } });
   }
 
   async function open(file: PickedFile) {
@@ -55,7 +59,6 @@ export function useImport() {
     if (await backups.recognises(file).catch(() => false)) {
       await importBackup(file, () => navigation.goBack());
     } else {
-      setStep({});
       await run(options => showPreview(file, options), {
         title: t('importScreen.reading'),
         stoppable: true,

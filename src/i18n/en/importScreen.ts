@@ -1,7 +1,7 @@
 export const importScreen = {
   title: 'Import',
   row: 'Import highlights',
-  rowHint: 'Kindle, Readwise, Goodreads and more',
+  rowHint: 'Kindle, Goodreads and more',
   guide: {
     title: 'Bring your highlights in',
     message:
@@ -16,10 +16,14 @@ export const importScreen = {
   checkingLinks: 'Checking your links…',
   saving: 'Importing…',
   totals: {
-    new: 'New quotes',
-    updated: 'To update',
-    present: 'Already there',
-    deleted: 'Deleted before',
+    new_one: 'New quote',
+    new_other: 'New quotes',
+    updated_one: 'To update',
+    updated_other: 'To update',
+    present_one: 'Already there',
+    present_other: 'Already there',
+    deleted_one: 'Deleted before',
+    deleted_other: 'Deleted before',
   },
   counts: {
     new_one: '{{count, number}} new',
@@ -31,7 +35,8 @@ export const importScreen = {
     deleted_one: '{{count, number}} deleted before',
     deleted_other: '{{count, number}} deleted before',
   },
-  newBooks: 'New books',
+  newBooks_one: 'New book',
+  newBooks_other: 'New books',
   book: {
     new: 'New book',
     present: 'In your library',
@@ -57,8 +62,9 @@ export const importScreen = {
   },
   done: {
     title: 'Import complete',
-    updated: 'Quotes updated',
-    openLibrary: 'Open library',
+    updated_one: 'Quote updated',
+    updated_other: 'Quotes updated',
+    seeBooks: 'See my books',
     undo: 'Undo import',
     undoing: 'Undoing the import…',
     undone: 'Import undone',

@@ -1,7 +1,7 @@
 export const importScreen = {
   title: 'Importar',
   row: 'Importar subrayados',
-  rowHint: 'Kindle, Readwise, Goodreads y más',
+  rowHint: 'Kindle, Goodreads y más',
   guide: {
     title: 'Trae tus subrayados',
     message:
@@ -17,10 +17,14 @@ export const importScreen = {
   checkingLinks: 'Revisando tus enlaces…',
   saving: 'Importando…',
   totals: {
-    new: 'Citas nuevas',
-    updated: 'Por actualizar',
-    present: 'Ya guardadas',
-    deleted: 'Eliminadas antes',
+    new_one: 'Cita nueva',
+    new_other: 'Citas nuevas',
+    updated_one: 'Por actualizar',
+    updated_other: 'Por actualizar',
+    present_one: 'Ya guardada',
+    present_other: 'Ya guardadas',
+    deleted_one: 'Eliminada antes',
+    deleted_other: 'Eliminadas antes',
   },
   counts: {
     new_one: '{{count, number}} nueva',
@@ -32,7 +36,8 @@ export const importScreen = {
     deleted_one: '{{count, number}} eliminada antes',
     deleted_other: '{{count, number}} eliminadas antes',
   },
-  newBooks: 'Libros nuevos',
+  newBooks_one: 'Libro nuevo',
+  newBooks_other: 'Libros nuevos',
   book: {
     new: 'Libro nuevo',
     present: 'En tu biblioteca',
@@ -58,8 +63,9 @@ export const importScreen = {
   },
   done: {
     title: 'Importación terminada',
-    updated: 'Citas actualizadas',
-    openLibrary: 'Abrir la biblioteca',
+    updated_one: 'Cita actualizada',
+    updated_other: 'Citas actualizadas',
+    seeBooks: 'Ver mis libros',
     undo: 'Deshacer la importación',
     undoing: 'Deshaciendo la importación…',
     undone: 'Importación deshecha',

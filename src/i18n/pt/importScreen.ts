@@ -1,7 +1,7 @@
 export const importScreen = {
   title: 'Importar',
   row: 'Importar destaques',
-  rowHint: 'Kindle, Readwise, Goodreads e mais',
+  rowHint: 'Kindle, Goodreads e mais',
   guide: {
     title: 'Traga seus destaques',
     message:
@@ -16,10 +16,14 @@ export const importScreen = {
   checkingLinks: 'Verificando seus links…',
   saving: 'Importando…',
   totals: {
-    new: 'Citações novas',
-    updated: 'A atualizar',
-    present: 'Já salvas',
-    deleted: 'Excluídas antes',
+    new_one: 'Citação nova',
+    new_other: 'Citações novas',
+    updated_one: 'A atualizar',
+    updated_other: 'A atualizar',
+    present_one: 'Já salva',
+    present_other: 'Já salvas',
+    deleted_one: 'Excluída antes',
+    deleted_other: 'Excluídas antes',
   },
   counts: {
     new_one: '{{count, number}} nova',
@@ -31,7 +35,8 @@ export const importScreen = {
     deleted_one: '{{count, number}} excluída antes',
     deleted_other: '{{count, number}} excluídas antes',
   },
-  newBooks: 'Livros novos',
+  newBooks_one: 'Livro novo',
+  newBooks_other: 'Livros novos',
   book: {
     new: 'Livro novo',
     present: 'Na sua biblioteca',
@@ -57,8 +62,9 @@ export const importScreen = {
   },
   done: {
     title: 'Importação concluída',
-    updated: 'Citações atualizadas',
-    openLibrary: 'Abrir a biblioteca',
+    updated_one: 'Citação atualizada',
+    updated_other: 'Citações atualizadas',
+    seeBooks: 'Ver meus livros',
     undo: 'Desfazer a importação',
     undoing: 'Desfazendo a importação…',
     undone: 'Importação desfeita',
