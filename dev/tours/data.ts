@@ -1,3 +1,4 @@
+import { plantLink } from '../plantLink';
 import { starting, type Guide, type Tour } from './tour';
 
 const aFile = (name: string, text: string) => ({
@@ -70,16 +71,31 @@ async function importHighlights({ t, tap, pick, see, seeNo, stop }: Guide) {
   await stop('import-nothing-new');
 }
 
-async function backUp({ t, page, tap, pick, see, stop }: Guide) {
-  await tap(t('common.tabs.settings'), starting(t('common.exportQuotes')));
-  await stop('export-formats');
-  await tap(t('common.close'));
+async function exportBackup({ t, page, tap }: Guide) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    tap(starting(t('backup.export.title'))),
+    tap(t('common.tabs.settings'), starting(t('backup.export.title'))),
   ]);
-  const backup = await download.path();
+  return download.path();
+}
+
+async function startReplace({ t, tap, pick, see }: Guide, backup: string) {
+  await pick(starting(t('backup.import.title')), backup);
+  await tap(
+    starting(`${t('backup.replace.title')}, `),
+    t('backup.replace.action'),
+  );
+  await see(t('backup.replace.question'));
+}
+
+async function backUp(guide: Guide) {
+  const { t, tap, pick, see, seeNo, stop } = guide;
+  const backup = await exportBackup(guide);
   await stop('backup-exported');
+  await tap(starting(t('common.exportQuotes')));
+  await seeNo(t('backup.export.done'));
+  await stop('export-formats');
+  await tap(t('common.close'));
 
   await pick(starting(t('backup.import.title')), backup);
   await see(t('backup.import.holds'));
@@ -89,9 +105,7 @@ async function backUp({ t, page, tap, pick, see, stop }: Guide) {
   await stop('backup-merged');
   await tap(t('common.done'));
 
-  await pick(starting(t('backup.import.title')), backup);
-  await tap(starting(t('backup.replace.title')), t('backup.replace.action'));
-  await see(t('backup.replace.question'));
+  await startReplace(guide, backup);
   await stop('backup-replace');
   await tap(t('backup.replace.title'));
   await see(t('backup.replace.done'));
@@ -102,9 +116,36 @@ async function backUp({ t, page, tap, pick, see, stop }: Guide) {
   await stop('delete-all');
 }
 
+/** Offline, so that the link stays live and nothing is sent. */
+async function withLiveLink(guide: Guide) {
+  const { t, page, tap, pick, see, stop } = guide;
+  const backup = await exportBackup(guide);
+  await page.evaluate(() => device.setOnline(false));
+  await plantLink(guide, {});
+  const backupWithLink = await exportBackup(guide);
+
+  await tap(starting(t('importScreen.row')));
+  await pick(t('importScreen.choose'), CLIPPINGS);
+  await see(t('importScreen.selectNone'));
+  await stop('import-names-link');
+  await tap(t('importScreen.save.quotes', { count: 5 }));
+  await see(t('common.linkGains.confirm'));
+  await stop('import-asks-about-link');
+  await tap(t('common.cancel'), t('common.back'));
+
+  await startReplace(guide, backup);
+  await stop('replace-takes-link-down');
+  await tap(t('common.cancel'));
+  await startReplace(guide, backupWithLink);
+  await tap(t('backup.replace.title'));
+  await see(t('backup.links.review'));
+  await stop('link-waits');
+}
+
 export const dataTours: Record<string, Tour> = {
   import: { notebook: 'sample', walk: importHighlights },
   backup: { notebook: 'sample', walk: backUp },
+  dataWithLink: { notebook: 'sample', walk: withLiveLink },
   nothingToExport: {
     notebook: 'empty',
     async walk({ t, tap, stop }) {

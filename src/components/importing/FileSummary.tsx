@@ -29,6 +29,7 @@ export const FileSummary = memo(function Summary({
   const present = usePresent();
   const { fileName, links } = preview;
   const { format, books, skipped, notices, lostToLimit } = preview.plan;
+  const showSkipped = () => present(() => <SkippedSheet skipped={skipped} />);
   const figures: Figure[] = [
     ...QUOTE_FATES.map(fate => ({
       name: `importScreen.totals.${fate}` as const,
@@ -90,7 +91,7 @@ export const FileSummary = memo(function Summary({
             tone="muted"
             title={t('importScreen.skipped', { count: skipped.length })}
             subtitle={t('importScreen.skippedHint')}
-            onPress={() => present(() => <SkippedSheet skipped={skipped} />)}
+            onPress={showSkipped}
           />
         </RowGroup>
       )}
