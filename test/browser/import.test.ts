@@ -55,7 +55,7 @@ test('a book that is left out can come later, and one that was deleted stays del
 
   await preview(app, CLIPPINGS);
   await app.page.getByLabel('Deleted before: 1').waitFor();
-  await app.control(/^Don Quijote.*New book · 2 new$/).waitFor();
+  await app.control(/^Don Quijote.*New book, 2 new$/).waitFor();
   await tap('Import 2 quotes');
   await see('Import complete');
   const { books, quotes } = await app.stored();
@@ -139,7 +139,7 @@ test('a file of 2,000 books shows only the cards near the screen', async () => {
     (_, n) => `Quote ${n},Book ${n},Anonymous\n,Book ${n},Anonymous,,extra`,
   );
   await preview(app, aSheet(rows));
-  await app.tap(/^Book 1 ·/);
+  await app.tap(/^Book 1,/);
   await app.see('Import 1,999 quotes');
   expect(await app.page.getByRole('checkbox').count()).toBeLessThan(40);
   await app.tap(/^2,000 records skipped/);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useBook } from '../../hooks/useNotebook';
 import { QUOTE_FATES } from '../../notebook/importing/effects';
 import type { PlannedBook } from '../../notebook/importing/plan';
-import { dotted } from '../../utils/dotted';
+import { dotted, spoken } from '../../utils/dotted';
 import { BookCover } from '../book/BookCover';
 import {
   AppText,
@@ -47,7 +47,7 @@ export const PlannedBookCard = memo(function Card({
       text: t(`importScreen.counts.${fate}`, { count: book.quotes[fate] }),
     }),
   );
-  const label = dotted(title, details, ...badges.map(badge => badge.text));
+  const label = spoken(title, details, ...badges.map(badge => badge.text));
 
   const content = (
     <Inline gap="md">
