@@ -72,6 +72,7 @@ export interface ShareLink extends LinkTerms, LinkAddress {
 /** A link as a backup carries it. */
 export interface BackupLink extends LinkChoices, Partial<LinkAddress> {
   id: Id;
+  stopGuard?: StopGuard;
   revision?: number;
   lastPublishedAt?: Instant;
   createdAt: Instant;

@@ -33,6 +33,11 @@ function restored(link, content = rows) {
   );
 }
 
+test('a stop still holds back a volume that has left its series', () => {
+  const notebook = restored(linkWith({ stopAt }), outOfSeries);
+  expect(titlesOn(shownBy(notebook, id))).toEqual(['Dune']);
+});
+
 test('a stop that arrives with no guard is flagged, and publishes just what its preview showed', () => {
   const notebook = restored(
     { ...linkWith({ stopAt }), stopGuard: undefined },

@@ -10,7 +10,11 @@ import {
   type Tag,
 } from '../../types/model';
 import { BOOK_ORDERS, THEME_CHOICES } from '../../types/settings';
-import { LINK_SCOPES, type BackupLink } from '../../types/shareLink';
+import {
+  LINK_SCOPES,
+  type BackupLink,
+  type StopGuard,
+} from '../../types/shareLink';
 import { MAX_RATING } from '../books';
 import type { BackupRows, BackupSettings, Section } from './backup';
 import {
@@ -106,6 +110,15 @@ export const ROW_READERS: {
     showCharacters: offUnlessSet,
     stopAt: optional(
       record<NonNullable<BackupLink['stopAt']>>({ bookId: id, page: amount }),
+    ),
+    stopGuard: optional(
+      record<StopGuard>({
+        titleKey: string,
+        seriesKeys: listOf(string),
+        volume: optional(amount),
+        volumeIds: ids,
+        laterIds: ids,
+      }),
     ),
     favoritesOnly: optional(flag),
     tagIds: optional(listOf(id)),

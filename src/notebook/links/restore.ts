@@ -5,7 +5,7 @@ import type { Notebook, RuleContext } from '../notebook';
 import { newAddress, provenAddress } from './address';
 import { isDeleting } from './state';
 import { hasOwnPage, pendingDelete } from './takeDown';
-import { termsOf } from './terms';
+import { keptGuard, termsOf } from './terms';
 
 /** The server corrects a revision that is too low, while one too high leaves no room to count on. */
 const HIGHEST_ADOPTED_REVISION = 2 ** 31;
@@ -49,6 +49,7 @@ function arrivals(
     const known = here.find(({ slug }) => slug === address?.slug);
     const draft = {
       ...termsOf(link, known),
+      stopGuard: keptGuard(link.stopAt, known) ?? link.stopGuard,
       id: link.id,
       status: 'draft' as const,
       createdAt: link.createdAt,
