@@ -15,6 +15,10 @@ export function edited<T extends { updatedAt: Instant }>(
   return { ...row, ...fields, updatedAt };
 }
 
+/** Of two versions of a row, the one edited last. The first wins a tie. */
+export const newer = <T extends { updatedAt: Instant }>(first: T, second?: T) =>
+  second && second.updatedAt > first.updatedAt ? second : first;
+
 export function existing<T extends Row>(table: Table<T>, id: string): T {
   const row = table.get(id);
   if (!row) {

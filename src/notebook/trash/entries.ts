@@ -4,6 +4,7 @@ import type { TrashEntry } from '../../types/trash';
 import { idsOf, replaced, unique } from '../../utils/arrays';
 import type { Rule, TableChange } from '../change';
 import type { Notebook, RuleContext } from '../notebook';
+import { joinedEntries } from './versions';
 
 export const DAYS_IN_TRASH = 30;
 
@@ -23,7 +24,8 @@ export function putInTrash(
     listPlaces: [],
     ...deleted,
   };
-  return { put: [entry] };
+  const waiting = notebook.trash.get(entry.id);
+  return { put: [waiting ? joinedEntries(waiting, entry) : entry] };
 }
 
 /** After a merge, what waits in the trash comes back tied to the tag or character that was kept. */

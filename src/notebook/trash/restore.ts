@@ -1,11 +1,12 @@
 import type { Id } from '../../types/model';
 import type { TrashEntry } from '../../types/trash';
 import { applyChange, type Change, type SlowRule } from '../change';
-import { existing } from '../edit';
+import { existing, newer } from '../edit';
 import { mendedChange } from '../mend';
 import type { Notebook } from '../notebook';
 import type { Row, Table } from '../table';
 import { handOverTies, retie } from './ties';
+import { withBooksOfBoth } from './versions';
 
 export const restoreFromTrash: SlowRule<Id> = (notebook, id, context) => {
   const entry = existing(notebook.trash, id);
@@ -17,16 +18,24 @@ export const restoreFromTrash: SlowRule<Id> = (notebook, id, context) => {
 };
 
 function putRowsBack(notebook: Notebook, entry: TrashEntry): Change {
-  // A backup may have brought a row back already; that one stays.
-  const absent = <T extends Row>(table: Table<T>, rows: (T | undefined)[]) => ({
-    put: rows.filter((row): row is T => !!row && !table.has(row.id)),
+  // `settle` decides when a backup has brought the row back already.
+  const back = <T extends Row>(
+    table: Table<T>,
+    rows: (T | undefined)[],
+    settle: (present: T, deleted: T) => T,
+  ) => ({
+    put: rows
+      .filter(row => row !== undefined)
+      .map(deleted => settle(table.get(deleted.id) ?? deleted, deleted)),
   });
   return {
-    books: absent(notebook.books, [entry.book]),
-    characters: absent(notebook.characters, [entry.character]),
-    lists: absent(notebook.lists, [entry.list]),
-    quotes: absent(notebook.quotes, entry.quotes),
-    tags: absent(notebook.tags, entry.tags),
+    books: back(notebook.books, [entry.book], newer),
+    characters: back(notebook.characters, [entry.character], newer),
+    lists: back(notebook.lists, [entry.list], (present, deleted) =>
+      withBooksOfBoth(deleted, present),
+    ),
+    quotes: back(notebook.quotes, entry.quotes, newer),
+    tags: back(notebook.tags, entry.tags, present => present),
     trash: { remove: [entry.id] },
   };
 }

@@ -1,0 +1,36 @@
+import type { BookList } from '../../types/model';
+import type { TrashEntry } from '../../types/trash';
+import { groupBy, unique, uniqueBy } from '../../utils/arrays';
+import { newer } from '../edit';
+
+// A backup can bring back an older version of what waits in the trash. Neither may cost the other.
+
+/** The first one's name and order, then the second one's other books. */
+export function withBooksOfBoth(first: BookList, second: BookList): BookList {
+  const bookIds = unique(first.bookIds.concat(second.bookIds));
+  return bookIds.length > first.bookIds.length ? { ...first, bookIds } : first;
+}
+
+/** One entry for a book, character or list that was deleted twice. */
+export const joinedEntries = (
+  first: TrashEntry,
+  second: TrashEntry,
+): TrashEntry => ({
+  ...second,
+  book: second.book && newer(second.book, first.book),
+  character: second.character && newer(second.character, first.character),
+  list: second.list && withBooksOfBoth(first.list ?? second.list, second.list),
+  quotes: Array.from(
+    groupBy(second.quotes.concat(first.quotes), quote => quote.id).values(),
+    ([one, other]) => newer(one!, other),
+  ),
+  tags: uniqueBy(second.tags.concat(first.tags), tag => tag.id),
+  tiedQuoteIds: unique(second.tiedQuoteIds.concat(first.tiedQuoteIds)),
+  tiedCharacterIds: unique(
+    second.tiedCharacterIds.concat(first.tiedCharacterIds),
+  ),
+  listPlaces: uniqueBy(
+    second.listPlaces.concat(first.listPlaces),
+    place => place.listId,
+  ),
+});
