@@ -1,13 +1,15 @@
+import { Refusal } from '../utils/refusal';
 import type { Work } from '../utils/work';
 import {
   applyChange,
+  changeBetween,
   type Receipt,
   type SlowRule,
   type TableChange,
 } from './change';
 import { quotesOfBook, quotesOfCharacter } from './lookups';
 import { mendedChange } from './mend';
-import type { Notebook, TableName } from './notebook';
+import { TABLE_NAMES, type Notebook, type TableName } from './notebook';
 import type { Row, Table } from './table';
 
 type Fields = Row & Record<string, unknown>;
@@ -37,8 +39,29 @@ const STILL_NEEDED: [TableName, IsNeeded][] = [
   ['imports', () => false],
 ];
 
+/** An undo must not bring back what "Delete forever", "Delete all data" or a replace has taken since. */
+function isTooLate(notebook: Notebook, { before, after }: Receipt): boolean {
+  const change = changeBetween(before, after);
+  const hasLeftTrash = change.trash?.put?.some(
+    ({ id, deletedAt }) =>
+      before.trash.get(id)?.deletedAt !== deletedAt && !notebook.trash.has(id),
+  );
+  // A link's row outlives a wipe, as its pending delete.
+  const written = TABLE_NAMES.filter(
+    name => name !== 'shareLinks' && change[name]?.put?.length,
+  );
+  const isAllGone = written.every(name =>
+    change[name]?.put?.every(({ id }) => !notebook[name].has(id)),
+  );
+  return hasLeftTrash || (written.length > 0 && isAllGone);
+}
+
 /** Takes one change back, and keeps whatever the reader has done since. */
 export const undo: SlowRule<Receipt> = function* (notebook, receipt, context) {
+  if (isTooLate(notebook, receipt)) {
+    throw new Refusal('common.gone.title');
+  }
+  yield;
   let current = notebook;
   for (const [name, isNeeded] of STILL_NEEDED) {
     current = applyChange(current, {

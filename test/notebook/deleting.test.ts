@@ -1,6 +1,8 @@
 import { backupRowsOf } from '../../src/notebook/backup/contents';
-import { restoredNotebook } from '../../src/notebook/backup/restore';
+import { restoredNotebook, wipe } from '../../src/notebook/backup/restore';
 import { changeBetween } from '../../src/notebook/change';
+import { EMPTY_NOTEBOOK } from '../../src/notebook/notebook';
+import { idsOf } from '../../src/utils/arrays';
 import { runAtOnce } from '../../src/utils/work';
 import { expectRulesHold } from '../support/invariants';
 import { aBook, aCharacter, aList, aQuote } from '../support/rows';
@@ -67,4 +69,35 @@ test('a deleted list that an older backup has brought back regains its later boo
   await app.restoreFromTrash(list.id);
 
   expect(plain(app.get(), CONTENT)).toEqual(latest);
+});
+
+describe('an Undo that comes too late is refused', () => {
+  const deletes = [
+    ['removeQuotes', [quote.id]],
+    ['removeBook', { id: book.id, quotes: 'keep' }],
+    ['removeCharacter', ana.id],
+    ['removeList', list.id],
+  ];
+  const all = [
+    ...deletes,
+    ['mergeCharacters', { duplicateId: ana.id, keptId: ben.id }],
+  ];
+
+  test.each([
+    ['deleting all data', all, app => app.store.commit(wipe)],
+    ['a replace', all, app => takeIn(app, EMPTY_NOTEBOOK, 'replace')],
+    [
+      'deleting forever',
+      deletes,
+      app => app.eraseFromTrash(idsOf(app.get().trash.all())),
+    ],
+  ])('after %s', async (_, actions, erase) => {
+    for (const [action, input] of actions) {
+      const app = await open();
+      const receipt = await app[action](input);
+      const { after } = await erase(app);
+      await expect(app.undo(receipt)).rejects.toThrow('common.gone.title');
+      expect(app.get()).toBe(after);
+    }
+  });
 });
