@@ -25,6 +25,7 @@ import { mergeTags, renameTag } from '../notebook/tags';
 import { eraseFromTrash } from '../notebook/trash/entries';
 import { restoreFromTrash } from '../notebook/trash/restore';
 import { undo } from '../notebook/undo';
+import type { SaveOptions } from '../types/repository';
 import { runInSlices, type WorkOptions } from '../utils/work';
 import type { Store } from './store';
 
@@ -33,12 +34,12 @@ export type Actions = ReturnType<typeof createActions>;
 /** Each rule as a call that saves its change, and resolves to a receipt that `undo` takes. */
 export function createActions(store: Store) {
   const action =
-    <Input>(rule: Rule<Input>) =>
+    <Input>(rule: Rule<Input>, saving?: SaveOptions) =>
     (input: Input, options?: WorkOptions) =>
-      store.commit(
-        (notebook, context) => rule(notebook, input, context),
-        options,
-      );
+      store.commit((notebook, context) => rule(notebook, input, context), {
+        ...options,
+        ...saving,
+      });
 
   const slowAction =
     <Input>(rule: SlowRule<Input>) =>
@@ -71,7 +72,7 @@ export function createActions(store: Store) {
     publishLink: action(publishLink),
     removeLink: action(removeLink),
     forgetLink: action(forgetLink),
-    eraseFromTrash: action(eraseFromTrash),
+    eraseFromTrash: action(eraseFromTrash, { eraseRemoved: true }),
     restoreFromTrash: slowAction(restoreFromTrash),
     undo: slowAction(undo),
   };

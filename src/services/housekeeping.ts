@@ -21,8 +21,9 @@ export async function startHousekeeping(
   }
   const emptyTrash = () =>
     store
-      .commit((notebook, context) =>
-        eraseExpiredTrash(notebook, undefined, context),
+      .commit(
+        (notebook, context) => eraseExpiredTrash(notebook, undefined, context),
+        { eraseRemoved: true },
       )
       .catch(() => {});
   await emptyTrash();

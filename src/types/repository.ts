@@ -17,6 +17,8 @@ export interface OpenOptions {
 export interface SaveOptions extends WorkOptions {
   /** Also erases every earlier state of the notebook from the disk. */
   eraseHistory?: boolean;
+  /** What the change removes also leaves the earlier states on disk, in the background. */
+  eraseRemoved?: boolean;
 }
 
 export interface Repository {

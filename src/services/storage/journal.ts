@@ -4,10 +4,18 @@ import type { ReadableFile } from './fileParts';
 
 const FOLDER = 'notebook';
 const SET_ASIDE = '.damaged';
-const FILE_NAME = /^(\d+)-(change|snapshot|reset)\.json(\.damaged)?$/;
+/** In the order in which files of one number are written. */
+const KINDS = ['change', 'erasure', 'snapshot', 'spare', 'reset'] as const;
+const FILE_NAME = new RegExp(
+  `^(\\d+)-(${KINDS.join('|')})\\.json(\\.damaged)?$`,
+);
 
-/** A `snapshot` is the notebook after the change of its number. A `reset` is one that erases all before it. */
-export type FileKind = 'change' | 'snapshot' | 'reset';
+/**
+ * An `erasure` is a change whose removed rows must leave the older files too.
+ * A `snapshot` is the notebook after the change of its number, a `spare` is a
+ * second one, and a `reset` is one that erases all before it.
+ */
+export type FileKind = (typeof KINDS)[number];
 
 export interface JournalFile extends ReadableFile {
   path: string;
@@ -26,7 +34,8 @@ export interface Journal {
 export const journalPath = (number: number, kind: FileKind) =>
   `${FOLDER}/${String(number).padStart(9, '0')}-${kind}.json`;
 
-export const isSnapshot = (file: JournalFile) => file.kind !== 'change';
+export const isSnapshot = ({ kind }: JournalFile) =>
+  kind !== 'change' && kind !== 'erasure';
 
 export async function listJournal(documents: FileSystem): Promise<Journal> {
   await documents.makeFolder(FOLDER);
@@ -50,7 +59,7 @@ export async function listJournal(documents: FileSystem): Promise<Journal> {
   }
   files.sort(
     (a, b) =>
-      a.number - b.number || Number(isSnapshot(a)) - Number(isSnapshot(b)),
+      a.number - b.number || KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind),
   );
   return { files, unfinished };
 }

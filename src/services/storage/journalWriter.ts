@@ -1,6 +1,7 @@
 import type { Change } from '../../notebook/change';
 import type { Notebook } from '../../notebook/notebook';
 import type { FileSystem } from '../../types/files';
+import type { SaveOptions } from '../../types/repository';
 import { breathe, type WorkOptions } from '../../utils/work';
 import { writeChangeFile } from './changeFile';
 import { wholeNotebook } from './entries';
@@ -8,6 +9,7 @@ import {
   eraseBefore,
   journalPath,
   pruneUpTo,
+  type FileKind,
   type JournalFile,
 } from './journal';
 
@@ -23,6 +25,7 @@ export type JournalWriter = ReturnType<typeof createJournalWriter>;
 export function createJournalWriter(
   documents: FileSystem,
   files: readonly JournalFile[],
+  opened: Notebook,
   base = { number: 0, size: 0 },
 ) {
   let snapshot = base;
@@ -30,41 +33,64 @@ export function createJournalWriter(
   let backlog = files
     .filter(file => file.number > base.number)
     .reduce((cost, file) => cost + file.size + FILE_COST, 0);
+  let hasErasure = files.some(
+    file => file.kind === 'erasure' && !file.setAside,
+  );
+  let latest = opened;
   let folding: { done: Promise<void>; stop: AbortController } | undefined;
 
-  async function append(change: Change, options?: WorkOptions) {
-    const path = journalPath(last + 1, 'change');
+  async function append(
+    change: Change,
+    after: Notebook,
+    options: SaveOptions = {},
+  ) {
+    const kind = options.eraseRemoved ? 'erasure' : 'change';
+    const path = journalPath(last + 1, kind);
     const size = await writeChangeFile(documents, path, change, options);
     backlog += size + FILE_COST;
+    hasErasure ||= kind === 'erasure';
+    latest = after;
     last++;
   }
 
-  /** `notebook` is the state after the last change. Saves may go on meanwhile. */
-  async function fold(notebook: Notebook, signal?: AbortSignal) {
-    const number = last;
-    const previous = snapshot.number;
+  /** Saves may go on meanwhile. */
+  async function fold(signal?: AbortSignal) {
+    const [number, notebook] = [last, latest];
+    // After an erasure a spare takes the place of the previous snapshot, which still holds those rows.
+    const kinds: FileKind[] = hasErasure ? ['snapshot', 'spare'] : ['snapshot'];
+    const oldestKept = hasErasure ? number : snapshot.number;
     backlog = 0;
+    hasErasure = false;
     await breathe();
-    const size = await writeChangeFile(
-      documents,
-      journalPath(number, 'snapshot'),
-      wholeNotebook(notebook),
-      { signal },
-    );
-    snapshot = { number, size };
-    await pruneUpTo(documents, previous);
+    for (const kind of kinds) {
+      // A fold that a kill cut short may have got this far.
+      if (!files.some(file => file.number === number && file.kind === kind)) {
+        const size = await writeChangeFile(
+          documents,
+          journalPath(number, kind),
+          wholeNotebook(notebook),
+          { signal },
+        );
+        snapshot = { number, size };
+      }
+    }
+    await pruneUpTo(documents, oldestKept);
   }
 
-  function foldWhenDue(notebook: Notebook) {
+  function foldWhenDue() {
     const due = Math.max(LEAST_BACKLOG, snapshot.size * BACKLOG_SHARE);
-    if (!folding && backlog >= due) {
+    if (!folding && (hasErasure || backlog >= due)) {
       const stop = new AbortController();
-      const done = fold(notebook, stop.signal)
-        // The change files still hold everything, and a later fold takes them in.
-        .catch(() => {})
-        .then(() => (folding = undefined));
-      folding = { done, stop };
+      folding = { done: foldInBackground(stop.signal), stop };
     }
+  }
+
+  async function foldInBackground(signal: AbortSignal) {
+    do {
+      // The change files still hold everything, and a later fold takes them in.
+      await fold(signal).catch(() => {});
+    } while (hasErasure && !signal.aborted);
+    folding = undefined;
   }
 
   async function reset(notebook: Notebook, options?: WorkOptions) {
@@ -77,10 +103,22 @@ export function createJournalWriter(
       options,
     );
     snapshot = { number: ++last, size };
+    latest = notebook;
     backlog = 0;
+    hasErasure = false;
     // The reset now stands, and the next start finishes what can't be erased here.
     await eraseBefore(documents, last).catch(() => {});
   }
 
-  return { append, fold, foldWhenDue, reset, idle: async () => folding?.done };
+  // An erasure's file is the last to go, so one that is still there is unfinished.
+  const resumeErasing = () => hasErasure && foldWhenDue();
+
+  return {
+    append,
+    fold,
+    foldWhenDue,
+    resumeErasing,
+    reset,
+    idle: async () => folding?.done,
+  };
 }

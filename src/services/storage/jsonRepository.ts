@@ -43,10 +43,10 @@ export function createJsonRepository(documents: FileSystem): JsonRepository {
       for (const { file } of faulty) {
         await setAside(documents, file);
       }
-      await writer.append(repairs);
+      await writer.append(repairs, mended);
       saveRecovery = undefined;
       // Without this snapshot, the next start only recovers once more.
-      await writer.fold(mended).catch(() => {});
+      await writer.fold().catch(() => {});
     };
     // On a full disk the notebook still opens, and the next save tries again.
     await saveRecovery().catch(() => {});
@@ -71,9 +71,10 @@ export function createJsonRepository(documents: FileSystem): JsonRepository {
       if (base?.kind === 'reset' && base !== journal.files[0]) {
         await eraseBefore(documents, base.number).catch(() => {});
       }
-      writer = createJournalWriter(documents, journal.files, base);
+      writer = createJournalWriter(documents, journal.files, notebook, base);
       saveRecovery = undefined;
       if (!lostChanges && faulty.length === 0) {
+        writer.resumeErasing();
         return { notebook, damage: [] };
       }
       return {
@@ -92,8 +93,8 @@ export function createJsonRepository(documents: FileSystem): JsonRepository {
         saveRecovery = undefined;
       } else {
         await saveRecovery?.();
-        await writer.append(change, options);
-        writer.foldWhenDue(after);
+        await writer.append(change, after, options);
+        writer.foldWhenDue();
       }
     },
 
