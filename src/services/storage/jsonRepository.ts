@@ -1,9 +1,10 @@
 import { applyChange } from '../../notebook/change';
+import { isLive } from '../../notebook/links/state';
 import { mend } from '../../notebook/mend';
 import { EMPTY_NOTEBOOK } from '../../notebook/notebook';
 import { DiskFullError, type FileSystem } from '../../types/files';
-import type { Repository } from '../../types/repository';
-import { Refusal } from '../../utils/refusal';
+import type { OpenedNotebook, Repository } from '../../types/repository';
+import { Refusal, type Message } from '../../utils/refusal';
 import { runInSlices } from '../../utils/work';
 import { ruleContext } from '../store';
 import { removeQuietly } from './fileParts';
@@ -35,9 +36,28 @@ export function createJsonRepository(documents: FileSystem): JsonRepository {
   /** Set while a recovered notebook is only in memory. No change may be saved on top of that. */
   let saveRecovery: (() => Promise<void>) | undefined;
 
-  async function recover({ notebook, faulty }: Replay) {
+  async function recover({
+    notebook,
+    faulty,
+    lostChanges,
+  }: Replay): Promise<OpenedNotebook> {
     const context = ruleContext({ now: () => new Date() });
     const repairs = await runInSlices(mend(notebook, context));
+    const damage: Message[] = [
+      { key: lostChanges ? 'storage.partlyRecovered' : 'storage.recovered' },
+    ];
+    // A lost change may be the one that took something off a page.
+    const live = notebook.shareLinks.all().filter(isLive);
+    if (lostChanges && live.length > 0) {
+      repairs.shareLinks = {
+        put: live.map(link => ({
+          ...link,
+          status: 'draft',
+          problem: undefined,
+        })),
+      };
+      damage.push({ key: 'storage.linksPaused' });
+    }
     const mended = applyChange(notebook, repairs);
     saveRecovery = async () => {
       for (const { file } of faulty) {
@@ -50,7 +70,7 @@ export function createJsonRepository(documents: FileSystem): JsonRepository {
     };
     // On a full disk the notebook still opens, and the next save tries again.
     await saveRecovery().catch(() => {});
-    return mended;
+    return { notebook: mended, damage };
   }
 
   return {
@@ -77,14 +97,7 @@ export function createJsonRepository(documents: FileSystem): JsonRepository {
         writer.resumeErasing();
         return { notebook, damage: [] };
       }
-      return {
-        notebook: await recover(replayed),
-        damage: [
-          {
-            key: lostChanges ? 'storage.partlyRecovered' : 'storage.recovered',
-          },
-        ],
-      };
+      return recover(replayed);
     },
 
     async save(change, after, options) {
