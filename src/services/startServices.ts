@@ -28,7 +28,7 @@ export async function startServices(
   const store = createStore(notebook, repository, platform.clock);
   const core = { platform, store, settings };
   const subscribers = {
-    housekeeping: await startHousekeeping(core, damage),
+    housekeeping: await startHousekeeping(core),
     dailyQuote: startDailyQuote(core),
     search: createSearch(store),
     reminders: startReminders(core),

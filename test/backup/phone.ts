@@ -85,11 +85,7 @@ export async function startPhone(documents = createMemoryFiles()) {
   const { store } = app;
   const settings = await openSettings(platform);
   const backups = createBackups({ platform, store, settings });
-  await sweepCoverFiles(
-    documents,
-    store.get(),
-    await restorableCoverPaths(documents),
-  );
+  await sweepCoverFiles(documents, store.get(), restorableCoverPaths);
   const plan = async (file, mode) =>
     backups.plan(await backups.read(picked(file)), mode);
 

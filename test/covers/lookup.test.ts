@@ -137,7 +137,9 @@ test('an endless description still fits a book', () => {
 
 test('a sweep removes only the files that nothing needs', async () => {
   const documents = createMemoryFiles();
-  await sweepCoverFiles(documents, createNotebook());
+  const cannotTell = jest.fn(() => Promise.reject(new Error('EIO')));
+  await sweepCoverFiles(documents, createNotebook(), cannotTell);
+  expect(cannotTell).not.toHaveBeenCalled();
   const save = () =>
     saveCoverFile(documents, { content: 'AAAA', extension: 'png' });
   const [shelved, trashed, extra] = await Promise.all([
@@ -153,6 +155,9 @@ test('a sweep removes only the files that nothing needs', async () => {
       { id: 'list' },
     ],
   });
-  await sweepCoverFiles(documents, notebook, [extra]);
+  const all = documents.paths();
+  await sweepCoverFiles(documents, notebook, cannotTell);
+  expect(documents.paths()).toEqual(all);
+  await sweepCoverFiles(documents, notebook, async () => [extra]);
   expect(documents.paths()).toEqual([shelved, trashed, extra].sort());
 });

@@ -45,7 +45,7 @@ test('so does what has waited its 30 days', async () => {
   const deletedAt = '2026-01-01T00:00:00.000Z';
   await save({ trash: { put: [{ ...entry, deletedAt }] } });
   const lifecycle = { onForeground() {} };
-  await startHousekeeping({ platform: { documents, lifecycle }, store }, []);
+  await startHousekeeping({ platform: { documents, lifecycle }, store });
   await idle();
   expect(await holdsIt(documents)).toBe(false);
 });

@@ -41,13 +41,19 @@ export function coverPathsOf({ books, trash }: Notebook): string[] {
 export async function sweepCoverFiles(
   documents: FileSystem,
   notebook: Notebook,
-  alsoNeeded: readonly string[] = [],
+  findRestorable: (documents: FileSystem) => Promise<string[]>,
 ): Promise<void> {
   const files = await documents.list(COVERS_FOLDER).catch(() => []);
-  const needed = new Set(coverPathsOf(notebook).concat(alsoNeeded));
-  for (const { name } of files) {
-    const path = `${COVERS_FOLDER}/${name}`;
-    if (!needed.has(path)) {
+  const used = new Set(coverPathsOf(notebook));
+  const unused = files
+    .map(({ name }) => `${COVERS_FOLDER}/${name}`)
+    .filter(path => !used.has(path));
+  // Finding out opens every file of the journal, which most starts can be spared.
+  if (unused.length > 0) {
+    const restorable = new Set(
+      await findRestorable(documents).catch(() => unused),
+    );
+    for (const path of unused.filter(file => !restorable.has(file))) {
       await removeQuietly(documents, path);
     }
   }
