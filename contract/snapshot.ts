@@ -58,7 +58,6 @@ const quote = only({
 const character = only({
   name: text('characterName'),
   role: Optional(oneOf(CHARACTER_ROLES)),
-  notes: Optional(text('characterNotes')),
 });
 
 const book = only({

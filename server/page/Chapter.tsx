@@ -22,13 +22,12 @@ function Titled(props: { title: string; children: ComponentChildren }) {
   );
 }
 
-function Character({ name, role, notes }: SharedCharacter) {
+function Character({ name, role }: SharedCharacter) {
   const { t } = usePage();
   return (
     <li>
       <b dir="auto">{name}</b>
       {role && <small>{t(`roles.${role}`)}</small>}
-      {notes && <p dir="auto">{notes}</p>}
     </li>
   );
 }

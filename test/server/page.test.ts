@@ -42,9 +42,7 @@ async function publishEveryField(text) {
     genre: text('genre'),
     synopsis: text('synopsis'),
     review: text('review'),
-    characters: [
-      { name: text('characterName'), notes: text('characterNotes') },
-    ],
+    characters: [{ name: text('characterName') }],
     quotes: [quote],
   };
   const filled = linkOn(server.url);
@@ -67,7 +65,7 @@ test('it reads in full with scripts off, and calls no other host', async () => {
     classics.libraryName,
     emma.synopsis,
     emma.review,
-    emma.characters[0].notes,
+    emma.characters[0].name,
     emma.quotes[0].comment,
     campos.quotes[0].text,
     classics.quotes[0].text,
@@ -113,7 +111,7 @@ test.each(
   expect(await page.title()).toBe(shown);
   expect(await page.locator('script').count()).toBe(0);
   const chapter = await page.locator('article').first().textContent();
-  expect(chapter.split(shown)).toHaveLength(13);
+  expect(chapter.split(shown)).toHaveLength(12);
   expect(await page.getAttribute('.shelf a', 'aria-label')).toBe(shown);
 });
 

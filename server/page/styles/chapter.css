@@ -117,11 +117,6 @@
   background: var(--inset);
 }
 
-.cast li:has(p),
-.cast p {
-  width: 100%;
-}
-
 .cast b {
   font-family: var(--serif);
   font-weight: 600;
@@ -131,11 +126,6 @@
   color: var(--link);
   font-size: 0.75rem;
   font-weight: 500;
-}
-
-.cast p {
-  color: var(--muted);
-  font-size: 0.875rem;
 }
 
 .back {

@@ -14,11 +14,7 @@ export const classics: SharedLibrary = {
         'A young woman with too little to do arranges the marriages of her village, and misreads every heart in it, her own most of all.',
       review: 'Better the second time, when you can see all that she can’t.',
       characters: [
-        {
-          name: 'Emma Woodhouse',
-          role: 'protagonist',
-          notes: 'Wrong about nearly everything, and good company throughout.',
-        },
+        { name: 'Emma Woodhouse', role: 'protagonist' },
         { name: 'Mr. Knightley', role: 'secondary' },
         { name: 'Miss Bates' },
       ],
