@@ -59,7 +59,7 @@ test.each(['dev', 'test', 'bench', 'server'])(
 );
 
 test.each([
-  "import { base64, utf8 } from '@scure/base';",
+  "export default { saved: 'Saved {{days, relativetime}}' };",
   "export default { books: 'In {{titles, list}}' };",
 ])('%s reaches what phones lack through a library', source => {
   expect(problemsInBundle(bundleOf('src/a.ts', '', source))).toHaveLength(1);

@@ -61,13 +61,11 @@ export const REVIEWED: Record<string, string[]> = {
   'css-tree': ['hasOwnProperty'],
 
   // Safe only while the app keeps off the parts in OFF_LIMITS.
-  '@scure/base': [...NEWER_BYTE_METHODS, 'TextDecoder'],
   i18next: ['Intl.ListFormat', 'Intl.Locale', 'Intl.RelativeTimeFormat'],
 };
 
 /** How the app's own source would reach a part of a library that throws on a phone. */
 export const OFF_LIMITS: Record<string, RegExp> = {
-  TextDecoder: /\butf8\b[^;]*from '@scure\/base'/,
   'Intl.ListFormat': /\{\{\w+, *list[(}]/,
   'Intl.RelativeTimeFormat': /\{\{\w+, *relativetime[(}]/,
 };
