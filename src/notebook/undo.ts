@@ -1,3 +1,5 @@
+import type { Id } from '../types/model';
+import { sameItems, unique } from '../utils/arrays';
 import { Refusal } from '../utils/refusal';
 import type { Work } from '../utils/work';
 import {
@@ -38,6 +40,13 @@ const STILL_NEEDED: [TableName, IsNeeded][] = [
   ['trash', () => false],
   ['imports', () => false],
 ];
+
+/** Not a link's tags: one put back there could widen what the reader has chosen since. */
+const TIES: { [Name in TableName]?: string[] } = {
+  quotes: ['tagIds', 'characterIds'],
+  characters: ['bookIds'],
+  lists: ['bookIds'],
+};
 
 /** An undo must not bring back what "Delete forever", "Delete all data" or a replace has taken since. */
 function isTooLate(notebook: Notebook, { before, after }: Receipt): boolean {
@@ -91,7 +100,7 @@ function* undoTable(
     if (was && !made && !current) {
       put.push(was);
     } else if (was && made && current) {
-      put.push(reverted(was, made, current));
+      put.push(reverted(was, made, current, name));
     } else if (!was && made && current && !isNeeded(notebook, made, current)) {
       remove.push(made.id);
     }
@@ -100,16 +109,37 @@ function* undoTable(
   return { put, remove };
 }
 
-/** Only the fields that still hold what the change put in them go back. */
-function reverted(was: Fields, made: Fields, current: Fields): Fields {
+/** Only the fields that still hold what the change put in them go back, and ties one by one. */
+function reverted(
+  was: Fields,
+  made: Fields,
+  current: Fields,
+  name: TableName,
+): Fields {
   if (current === made) {
     return was;
   }
   const row = { ...current };
   for (const field of Object.keys({ ...was, ...made })) {
-    if (current[field] === made[field]) {
+    if (isSame(current[field], made[field])) {
       row[field] = was[field];
+    } else if (TIES[name]?.includes(field)) {
+      row[field] = revertedTies(
+        was[field] as Id[],
+        made[field] as Id[],
+        current[field] as Id[],
+      );
     }
   }
   return row;
+}
+
+const isSame = (a: unknown, b: unknown) =>
+  Array.isArray(a) && Array.isArray(b) ? sameItems(a, b) : a === b;
+
+function revertedTies(was: Id[], made: Id[], current: Id[]): Id[] {
+  const [before, after] = [new Set(was), new Set(made)];
+  const ids = current.filter(id => before.has(id) || !after.has(id));
+  was.forEach((id, index) => after.has(id) || ids.splice(index, 0, id));
+  return unique(ids);
 }

@@ -4,6 +4,7 @@ import { changeBetween } from '../../src/notebook/change';
 import { EMPTY_NOTEBOOK } from '../../src/notebook/notebook';
 import { idsOf } from '../../src/utils/arrays';
 import { runAtOnce } from '../../src/utils/work';
+import { someChoices } from '../links/rows';
 import { expectRulesHold } from '../support/invariants';
 import { aBook, aCharacter, aList, aQuote } from '../support/rows';
 import { CONTENT, openNotebook, plain } from './support';
@@ -100,4 +101,49 @@ describe('an Undo that comes too late is refused', () => {
       expect(app.get()).toBe(after);
     }
   });
+});
+
+test('an Undo gives ties back to rows that were edited meanwhile', async () => {
+  const app = await open();
+  const other = aBook();
+  await app.saveBook(other);
+  const deletion = await app.removeBook({ id: book.id, quotes: 'keep' });
+  await app.toggleBookInList({ listId: list.id, bookId: other.id });
+  await app.undo(deletion);
+  expect(app.get().lists.get(list.id).bookIds).toEqual([book.id, other.id]);
+
+  const merge = await app.mergeCharacters({
+    duplicateId: ana.id,
+    keptId: ben.id,
+  });
+  await app.saveQuote({ ...quote, characterIds: [ben.id], text: 'Edited' });
+  await app.undo(merge);
+  expect(app.get().quotes.get(quote.id)).toMatchObject({
+    text: 'Edited',
+    characterIds: [ana.id],
+  });
+});
+
+test('an Undo adds no tag to a link that the reader has narrowed since', async () => {
+  const app = await open();
+  await app.tagQuotes({ ids: [quote.id], tagNames: ['hope', 'love', 'sea'] });
+  const [duplicateId, keptId, chosenId] = app.get().quotes.get(quote.id).tagIds;
+  const link = someChoices({ tagIds: [duplicateId] });
+  await app.saveLink(link);
+  const merge = await app.mergeTags({ duplicateId, keptId });
+  await app.saveLink({ ...link, tagIds: [chosenId] });
+  await app.undo(merge);
+  expect(app.get().shareLinks.get(link.id).tagIds).toEqual([chosenId]);
+});
+
+test('an Undo of a tag merge narrows its link again, though the link was saved since', async () => {
+  const app = await open();
+  await app.tagQuotes({ ids: [quote.id], tagNames: ['hope', 'private'] });
+  const [duplicateId, keptId] = app.get().quotes.get(quote.id).tagIds;
+  const link = someChoices({ tagIds: [duplicateId] });
+  await app.saveLink(link);
+  const merge = await app.mergeTags({ duplicateId, keptId });
+  await app.saveLink({ ...link, tagIds: [keptId], recipientLabel: 'Family' });
+  await app.undo(merge);
+  expect(app.get().shareLinks.get(link.id).tagIds).toEqual([duplicateId]);
 });
