@@ -20,6 +20,9 @@ body {
 #phone textarea {
   field-sizing: content;
 }
+#phone input {
+  text-overflow: ellipsis;
+}
 #phone * {
   scrollbar-width: none;
 }

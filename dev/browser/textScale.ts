@@ -1,4 +1,4 @@
-import type { TextProps } from 'react-native';
+import { Dimensions, type TextProps } from 'react-native';
 
 interface Fiber {
   memoizedProps: TextProps;
@@ -23,6 +23,7 @@ const scaled = new WeakSet<HTMLElement>();
 
 /** Enlarges the text now showing, as a phone's text size setting would. */
 export function scaleText(scale: number) {
+  Dimensions.get('window').fontScale = scale;
   for (const element of document.querySelectorAll<HTMLElement>(
     '#phone [dir=auto]',
   )) {

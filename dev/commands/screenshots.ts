@@ -38,34 +38,15 @@ async function capture() {
     startBuiltApp('production'),
     launchChromium(),
   ]);
-  const jobs = sets.flatMap(({ name: set, textScale, ...conditions }) =>
+  const jobs = sets.flatMap(({ name: set, ...conditions }) =>
     tours.map(
       ([tourName, tour]) =>
         () =>
-          takeTour(
-            browser,
-            app.url,
-            tour,
-            conditions,
-            async (stop, page, isApp) => {
-              if (textScale > 1) {
-                await (isApp
-                  ? page.evaluate(scale => device.scaleText(scale), textScale)
-                  : page.evaluate(
-                      scale =>
-                        document.documentElement.style.setProperty(
-                          'font-size',
-                          `${scale}em`,
-                        ),
-                      textScale,
-                    ));
-                await page.waitForTimeout(300);
-              }
-              await page.screenshot({
-                path: `screenshots/${set}/${tourName}-${stop}.png`,
-              });
-            },
-          ).catch(error => {
+          takeTour(browser, app.url, tour, conditions, async (stop, page) => {
+            await page.screenshot({
+              path: `screenshots/${set}/${tourName}-${stop}.png`,
+            });
+          }).catch(error => {
             console.error(`${set}, ${tourName}: ${error.message}`);
             process.exitCode = 1;
           }),

@@ -9,6 +9,7 @@ export interface Conditions {
   language: Language;
   width: number;
   height: number;
+  textScale?: number;
 }
 
 /** Longer than a sheet takes to leave, or a list to lay itself out. */
@@ -19,8 +20,8 @@ export async function takeTour(
   browser: Browser,
   url: string,
   { notebook, query = '', walk }: Tour,
-  { theme, language, ...viewport }: Conditions,
-  visit: (name: string, page: Page, isApp: boolean) => Promise<void>,
+  { theme, language, textScale = 1, ...viewport }: Conditions,
+  visit: (name: string, page: Page) => Promise<void>,
 ) {
   const settings = { name: 'settings', value: JSON.stringify({ theme }) };
   const phone = await openPhone(browser, url + query, {
@@ -33,7 +34,15 @@ export async function takeTour(
       origins: [{ origin: url, localStorage: [settings] }],
     },
   });
+  const enlargeText = (page: Page) =>
+    page === phone.page
+      ? page.evaluate(scale => device.scaleText(scale), textScale)
+      : page.evaluate(
+          size => document.documentElement.style.setProperty('font-size', size),
+          `${textScale}em`,
+        );
   try {
+    await enlargeText(phone.page);
     if (notebook === 'sample') {
       await phone.page.evaluate(() => device.loadSample());
       await phone.ready();
@@ -43,7 +52,11 @@ export async function takeTour(
       t: translator(language),
       async stop(name, page = phone.page) {
         await page.waitForTimeout(SETTLE_MS);
-        await visit(name, page, page === phone.page);
+        if (textScale > 1) {
+          await enlargeText(page);
+          await page.waitForTimeout(SETTLE_MS);
+        }
+        await visit(name, page);
       },
     });
     return phone;

@@ -11,6 +11,9 @@ interface AppTextProps extends TextProps {
   heading?: 1 | 2;
 }
 
+/** As on both platforms, type that is large already grows less than body text. */
+const LARGEST_TEXT = 40;
+
 export function AppText({
   variant = 'body',
   tone = 'ink',
@@ -22,6 +25,7 @@ export function AppText({
   const color = useTheme().colors[tone];
   return (
     <Text
+      maxFontSizeMultiplier={LARGEST_TEXT / TYPE[variant].fontSize}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
         styles.text,

@@ -53,12 +53,12 @@ export function Dialog({
           </AppText>
           {!!message && <AppText tone="muted">{message}</AppText>}
           {children}
-          {buttons && (
-            <Inline gap="sm" wrap style={styles.buttons}>
-              {buttons}
-            </Inline>
-          )}
         </ScrollView>
+        {buttons && (
+          <Inline gap="sm" wrap style={styles.buttons}>
+            {buttons}
+          </Inline>
+        )}
       </Animated.View>
     </Scrim>
   );
@@ -82,5 +82,5 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.raised,
   },
   content: { gap: 12, padding: SPACE.lg },
-  buttons: { marginTop: 12 },
+  buttons: { padding: SPACE.lg, paddingTop: SPACE.xs },
 }));

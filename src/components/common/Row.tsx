@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { PixelRatio, StyleSheet, Switch, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { SPACE, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
@@ -31,6 +31,9 @@ export interface RowProps
   onPress?(): void;
 }
 
+/** Very large text needs the whole width, or its words would break. */
+const hasRoomForTile = () => PixelRatio.getFontScale() < 1.5;
+
 export function Row({
   title,
   subtitle,
@@ -44,7 +47,11 @@ export function Row({
 }: RowProps) {
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon && hasRoomForTile() ? (
+        <IconTile icon={icon} tone={tone} />
+      ) : (
+        leading
+      )}
       <Stack fill>
         <AppText variant="strong" tone={tone === 'danger' ? tone : 'ink'}>
           {marked?.title ?? title}

@@ -12,6 +12,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
+import { Inline } from './Layout';
 import type { Action } from './Notice';
 
 const ICONS = {
@@ -61,10 +62,10 @@ function ToastCard({ text, tone = 'good', action }: ToastCardProps) {
   useAnnouncement(text);
   return (
     <View role="alert" style={[styles.toast, !action && styles.untouchable]}>
-      <Glyph name={ICONS[tone]} tone={tone} />
-      <AppText variant="label" style={styles.text}>
-        {text}
-      </AppText>
+      <Inline gap="sm" style={styles.message}>
+        <Glyph name={ICONS[tone]} tone={tone} />
+        <AppText variant="label">{text}</AppText>
+      </Inline>
       {action && (
         <ActionButton
           look="plain"
@@ -85,7 +86,9 @@ const useStyles = themedStyles(({ colors, dark, shadows }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.sm,
     maxWidth: '92%',
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACE.md,
@@ -95,6 +98,6 @@ const useStyles = themedStyles(({ colors, dark, shadows }) => ({
     backgroundColor: dark ? colors.inset : colors.panel,
     boxShadow: shadows.raised,
   },
-  text: { paddingVertical: 12 },
+  message: { maxWidth: '100%', paddingVertical: 12 },
   untouchable: { pointerEvents: 'none' },
 }));
