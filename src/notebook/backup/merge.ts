@@ -2,6 +2,7 @@ import type { Book, Id, Instant, Quote, Tag } from '../../types/model';
 import { unique } from '../../utils/arrays';
 import { nameKey } from '../../utils/fold';
 import type { Work } from '../../utils/work';
+import { newer, withBooksOfBoth } from '../edit';
 import { tagNamed } from '../lookups';
 import type { Notebook } from '../notebook';
 import type { Row, Table } from '../table';
@@ -24,9 +25,6 @@ function* arrivals<T extends Row>(
   }
   return put;
 }
-
-const newer = <T extends { updatedAt: Instant }>(ours: T, theirs: T) =>
-  theirs.updatedAt > ours.updatedAt ? theirs : ours;
 
 /** Two rows of one date are the same edit, so a field that only the backup has was lost here. */
 function newerOrFilledIn<T extends { updatedAt: Instant }>(
@@ -93,10 +91,7 @@ export function* rowsToMerge(
     quotes,
     books: yield* arrivals(notebook.books, rows.books, settleBook),
     characters: yield* arrivals(notebook.characters, rows.characters, newer),
-    lists: yield* arrivals(notebook.lists, rows.lists, (ours, theirs) => {
-      const bookIds = unique(ours.bookIds.concat(theirs.bookIds));
-      return bookIds.length > ours.bookIds.length ? { ...ours, bookIds } : ours;
-    }),
+    lists: yield* arrivals(notebook.lists, rows.lists, withBooksOfBoth),
     imports: yield* arrivals(notebook.imports, rows.imports, (ours, theirs) => {
       const known = new Set(ours.quoteFingerprints);
       const added = theirs.quoteFingerprints.filter(print => !known.has(print));

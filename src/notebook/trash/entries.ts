@@ -4,7 +4,7 @@ import type { TrashEntry } from '../../types/trash';
 import { idsOf, replaced, unique } from '../../utils/arrays';
 import type { Rule, TableChange } from '../change';
 import type { Notebook, RuleContext } from '../notebook';
-import { joinedEntries } from './versions';
+import { joinedEntries } from './joinedEntries';
 
 export const DAYS_IN_TRASH = 30;
 

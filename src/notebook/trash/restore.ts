@@ -1,12 +1,11 @@
 import type { Id } from '../../types/model';
 import type { TrashEntry } from '../../types/trash';
 import { applyChange, type Change, type SlowRule } from '../change';
-import { existing, newer } from '../edit';
+import { existing, newer, withBooksOfBoth } from '../edit';
 import { mendedChange } from '../mend';
 import type { Notebook } from '../notebook';
 import type { Row, Table } from '../table';
 import { handOverTies, retie } from './ties';
-import { withBooksOfBoth } from './versions';
 
 export const restoreFromTrash: SlowRule<Id> = (notebook, id, context) => {
   const entry = existing(notebook.trash, id);

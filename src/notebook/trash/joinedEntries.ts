@@ -1,17 +1,8 @@
-import type { BookList } from '../../types/model';
 import type { TrashEntry } from '../../types/trash';
 import { groupBy, unique, uniqueBy } from '../../utils/arrays';
-import { newer } from '../edit';
+import { newer, withBooksOfBoth } from '../edit';
 
-// A backup can bring back an older version of what waits in the trash. Neither may cost the other.
-
-/** The first one's name and order, then the second one's other books. */
-export function withBooksOfBoth(first: BookList, second: BookList): BookList {
-  const bookIds = unique(first.bookIds.concat(second.bookIds));
-  return bookIds.length > first.bookIds.length ? { ...first, bookIds } : first;
-}
-
-/** One entry for a book, character or list that was deleted twice. */
+/** One entry for a book, character or list that a backup brought back, and that was then deleted again. */
 export const joinedEntries = (
   first: TrashEntry,
   second: TrashEntry,
