@@ -111,6 +111,7 @@ test.each([
       3,
     )}`,
   ],
+  ['the last date', 'Quote,Book,Date\nWords,Emma,9999-12-31T23:59:59-12:00'],
   ['the first date', 'Quote,Book,Date\nWords,Emma,0000-01-01T00:00:00+12:00'],
   [
     'a KOReader time',
@@ -129,3 +130,11 @@ test.each([
     await expectKeptWhole(app);
   },
 );
+
+test('an edit to a row that another program dated at the end of time can be backed up', async () => {
+  const app = await startApp();
+  const quote = aQuote({ updatedAt: '9999-12-31T23:59:59.999Z' });
+  await app.restore(JSON.stringify({ version: 1, books: [], quotes: [quote] }));
+  await app.actions.saveQuote({ ...quote, text: 'Edited' });
+  await expectKeptWhole(app);
+});

@@ -74,7 +74,8 @@ export function textOrNone(field: TextField): Reader<string | undefined> {
 const uuid = matching(/^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/i);
 export const id: Reader<Id> = value => uuid(value).toLowerCase();
 
-const AS_STORED = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+/** All that `toISOString` writes, which gives a year past 9999 a sign and six digits. */
+const AS_STORED = /^(?:[+-]\d\d)?\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const isoDate = matching(/^\d{4}-\d\d-\d\d.{0,30}$/);
 
 /** Any ISO date and time. It is rewritten in UTC, because a merge compares them as text. */
