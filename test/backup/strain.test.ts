@@ -1,6 +1,7 @@
+import { createMemoryFiles } from '../../dev/standIns/memoryFiles';
 import { DiskFullError } from '../../src/types/files';
 import { Cancelled } from '../../src/utils/work';
-import { copyOf, KILLS, withFaults } from '../storage/faultyFiles';
+import { allTextOf, copyOf, KILLS, withFaults } from '../storage/faultyFiles';
 import { aBook, aQuote } from '../support/rows';
 import { aFile, aJpeg, startPhone } from './phone';
 
@@ -103,4 +104,25 @@ describe.each(Object.keys(PLANS))('%s', job => {
     ).rejects.toBeInstanceOf(Cancelled);
     expect(disk.paths()).toEqual(original.paths());
   });
+});
+
+test('once a killed "Delete all data" looks done, no text is left', async () => {
+  let at = 0;
+  for (let struck = true; struck; at++) {
+    const disk = createMemoryFiles();
+    const files = withFaults(disk);
+    const phone = await startPhone(files);
+    await phone.add({ quotes: [aQuote()] });
+    await phone.restore(aFile({ quotes: [aQuote()] }), 'replace');
+    await phone.keyValues.setItem('quoteDraft', aQuote().text);
+    files.arm('before', at);
+    await phone.backups.deleteAll().catch(() => {});
+    struck = files.struck;
+
+    const { store } = await startPhone(disk);
+    const left =
+      (await allTextOf(disk)) + (await phone.keyValues.getItem('quoteDraft'));
+    expect(left.includes(aQuote().text)).toBe(store.get().quotes.size > 0);
+  }
+  expect(at).toBeGreaterThan(4);
 });

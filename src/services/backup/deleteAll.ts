@@ -5,6 +5,7 @@ import type { WorkOptions } from '../../utils/work';
 import type { Core } from '../core';
 import { COVERS_FOLDER } from '../covers/coverFiles';
 import { DRAFTS_KEY } from '../drafts';
+import { COVER_HASHES_KEY } from '../links/coverImages';
 import { removeQuietly } from '../storage/fileParts';
 import { REPLACED_FOLDER } from './replacedNotebooks';
 
@@ -26,12 +27,13 @@ export async function deleteAllData(
 ): Promise<Receipt> {
   // First, since it frees room on a full disk and loses nothing if the wipe fails.
   await emptyCaches(caches);
+  // Before the wipe, or a kill would leave these behind a notebook that looks erased.
+  await documents.remove(REPLACED_FOLDER);
+  await keyValues.removeItem(DRAFTS_KEY);
   const receipt = await store.commit(wipe, { ...options, eraseHistory: true });
   await Promise.all([
-    documents.remove(REPLACED_FOLDER),
     documents.remove(COVERS_FOLDER),
-    keyValues.removeItem(DRAFTS_KEY),
-    keyValues.removeItem('coverHashes'),
+    keyValues.removeItem(COVER_HASHES_KEY),
     settings.update({
       reminderOn: false,
       libraryName: undefined,

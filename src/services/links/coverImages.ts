@@ -6,7 +6,7 @@ import type { WorkOptions } from '../../utils/work';
 import type { Core } from '../core';
 import { coverPathsOf } from '../covers/coverFiles';
 
-const STORAGE_KEY = 'coverHashes';
+export const COVER_HASHES_KEY = 'coverHashes';
 /** Stands for the hash of a file that the server would not take. */
 const UNFIT = '';
 
@@ -23,14 +23,16 @@ export function createCoverImages({
 
   const load = () =>
     keyValues
-      .getItem(STORAGE_KEY)
+      .getItem(COVER_HASHES_KEY)
       .then(stored => new Map<string, string>(JSON.parse(stored ?? '[]')))
       .catch(() => new Map<string, string>());
 
   async function save() {
     const needed = new Set(coverPathsOf(store.get()));
     const kept = Array.from(hashes ?? []).filter(([path]) => needed.has(path));
-    await keyValues.setItem(STORAGE_KEY, JSON.stringify(kept)).catch(() => {});
+    await keyValues
+      .setItem(COVER_HASHES_KEY, JSON.stringify(kept))
+      .catch(() => {});
   }
 
   const read = (path: string) =>
