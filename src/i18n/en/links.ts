@@ -54,7 +54,7 @@ export const links = {
     expired:
       'The page no longer opens. To reopen it, edit the link and choose a later date.',
     paused:
-      'This link came from a backup. Its page may still be online, and nothing is sent to it until you review it.',
+      'This link came from a backup or a recovery. Its page may still be online, and nothing is sent to it until you review it.',
   },
   delete: {
     action: 'Delete link',

@@ -55,7 +55,7 @@ export const links = {
     expired:
       'La página ya no abre. Para reabrirla, edita el enlace y elige una fecha posterior.',
     paused:
-      'Este enlace llegó en una copia de seguridad. Su página puede seguir en línea, y no se le envía nada hasta que lo revises.',
+      'Este enlace viene de una copia de seguridad o de una recuperación. Su página puede seguir en línea, y no se le envía nada hasta que lo revises.',
   },
   delete: {
     action: 'Eliminar enlace',

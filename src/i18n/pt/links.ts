@@ -54,7 +54,7 @@ export const links = {
     expired:
       'A página não abre mais. Para reabri-la, edite o link e escolha uma data mais à frente.',
     paused:
-      'Este link veio de um backup. A página ainda pode estar no ar, e nada é enviado a ela até você revisá-lo.',
+      'Este link veio de um backup ou de uma recuperação. A página ainda pode estar no ar, e nada é enviado a ela até você revisá-lo.',
   },
   delete: {
     action: 'Excluir link',
