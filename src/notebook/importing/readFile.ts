@@ -55,14 +55,16 @@ function chooseReader(
 }
 
 /** Tells a file's format from its content and reads it, or throws a `Refusal`. */
-export function* readFile(
-  bytes: Uint8Array,
+export function* readText(
+  text: string,
   options: ReadOptions = {},
 ): Work<FileContent> {
-  const text = withoutCodeFence(decode(bytes));
-  yield;
   const shelf = createShelf();
-  const [format, reading] = chooseReader(text, shelf, options);
+  const [format, reading] = chooseReader(
+    withoutCodeFence(text),
+    shelf,
+    options,
+  );
   yield* reading;
   const books = yield* fitBooks(shelf);
   const { skipped, notices } = shelf;
@@ -70,4 +72,13 @@ export function* readFile(
     throw new Refusal('importing.errors.empty');
   }
   return { format, books, skipped, notices };
+}
+
+export function* readFile(
+  bytes: Uint8Array,
+  options?: ReadOptions,
+): Work<FileContent> {
+  const text = decode(bytes);
+  yield;
+  return yield* readText(text, options);
 }

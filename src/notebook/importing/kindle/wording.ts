@@ -34,7 +34,8 @@ export function learnWording(record: string): Wording | undefined {
   if (!details || details.length > LONGEST_DETAILS) {
     return undefined;
   }
-  // Each range gives way to the number of its group, so reading the place tells the groups.
+  // Each range gives way to the number of its group: "page 81 | Location 1201-2"
+  // becomes "page 2 | Location 4", whose place says which groups to read.
   let group = 0;
   const numbered = details
     .replace(DATE_SECTION, '')
