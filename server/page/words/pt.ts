@@ -12,7 +12,7 @@ export const pt: typeof en = {
   noBook: 'Outras citações',
   continued: 'Continuação',
   volume: 'livro {{number, number}}',
-  rating: 'Nota {{rating}} de 5',
+  rating: 'Avaliação: {{rating}} de 5',
   synopsis: 'Sinopse',
   review: 'Resenha',
   characters: 'Personagens',

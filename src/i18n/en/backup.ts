@@ -92,28 +92,31 @@ export const backup = {
     covers: 'Cover {{position, number}}',
   },
   errors: {
-    notABackup: 'This file isn’t a Frasario backup.',
+    notABackup:
+      'This file isn’t a Frasario backup. Choose the file that Export backup made.',
     newerVersion:
       'This backup was made by a newer version of Frasario. Update the app to import it.',
     cutShort:
       'This backup is cut short. It may not have finished copying or downloading, so get the file again.',
-    damaged: 'This backup is damaged: part of it isn’t valid JSON.',
+    damaged:
+      'This backup is damaged: part of it isn’t valid JSON. Use the original file, or export a new backup.',
     encoding:
       'This backup was saved again in another text encoding. Use the original file, or save it as UTF-8.',
     tooLarge:
-      'This file is {{size, number}} MB. A backup can be up to {{limit, number}} MB.',
+      'This file is {{size, number}} MB. A backup can be up to {{limit, number}} MB. Check that it’s the right file.',
     tooMuchText:
-      'There’s too much text for one backup. The limit is {{limit, number}} MB, not counting covers.',
+      'There’s too much text for one backup. The limit is {{limit, number}} MB, not counting covers. Use Export quotes instead.',
     itemTooLarge:
-      'An item in this backup is over the limit of {{limit, number}} MB.',
-    badPart: 'The “{{field}}” part of this backup isn’t valid.',
+      'An item in this backup is over the limit of {{limit, number}} MB. Use the original file, or export a new backup.',
+    badPart:
+      'The “{{field}}” part of this backup isn’t valid. Use the original file, or export a new backup.',
     badField:
-      '$t(backup.rows.{{section}}) in this backup can’t be read: its “{{field}}” field is missing, too long or not valid.',
+      '$t(backup.rows.{{section}}) in this backup can’t be read: its “{{field}}” field is missing, too long or not valid. Use the original file, or export a new backup.',
     repeatedId:
-      '$t(backup.rows.{{section}}) in this backup repeats an ID that’s already in use.',
+      '$t(backup.rows.{{section}}) in this backup repeats an ID that’s already in use. Use the original file, or export a new backup.',
     unknownId:
-      '$t(backup.rows.{{section}}) in this backup points, in “{{field}}”, to an ID that isn’t in the file.',
+      '$t(backup.rows.{{section}}) in this backup points, in “{{field}}”, to an ID that isn’t in the file. Use the original file, or export a new backup.',
     copyDamaged:
-      'That earlier notebook is damaged or gone, so it can’t be brought back.',
+      'That earlier notebook is damaged or gone, so it can’t be brought back. If you have a backup, import it.',
   },
 };

@@ -28,7 +28,7 @@ export const characters = {
   merge: {
     action: 'Merge with another character',
     filter: 'Filter characters',
-    none: 'There is no other character by that name.',
+    none: 'No other character found.',
     title: 'Merge {{duplicate}} into {{kept}}?',
     message: '{{kept}} keeps the quotes, books, notes and names of both.',
     refused: 'These two can’t be merged yet',

@@ -48,10 +48,6 @@ export const common = {
   bookCount_other: '{{count, number}} books',
   characterCount_one: '{{count, number}} character',
   characterCount_other: '{{count, number}} characters',
-  tagCount_one: '{{count, number}} tag',
-  tagCount_other: '{{count, number}} tags',
-  listCount_one: '{{count, number}} list',
-  listCount_other: '{{count, number}} lists',
   tabs: {
     home: 'Home',
     library: 'Library',

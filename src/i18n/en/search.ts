@@ -35,7 +35,7 @@ export const search = {
   },
   removeFilter: 'Remove filter: {{name}}',
   clearFilters: 'Clear filters',
-  goneTag: 'Removed tag',
+  goneTag: 'Deleted tag',
   goneBook: 'Deleted book',
   nothing: {
     title: 'Nothing found for “{{text}}”',

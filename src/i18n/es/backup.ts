@@ -7,9 +7,9 @@ export const backup = {
     writing: 'Preparando tu copia de seguridad…',
     done: 'Copia de seguridad exportada',
     coversLeftOut_one:
-      '{{count, number}} portada no se pudo leer o era demasiado grande, y quedó fuera. Todo lo demás está en la copia.',
+      'Quedó fuera {{count, number}} portada ilegible o demasiado grande. Todo lo demás está en la copia.',
     coversLeftOut_other:
-      '{{count, number}} portadas no se pudieron leer o eran demasiado grandes, y quedaron fuera. Todo lo demás está en la copia.',
+      'Quedaron fuera {{count, number}} portadas ilegibles o demasiado grandes. Todo lo demás está en la copia.',
   },
   import: {
     title: 'Importar copia de seguridad',
@@ -54,7 +54,7 @@ export const backup = {
     saving: 'Restaurando tu cuaderno…',
     done: 'Cuaderno restaurado',
     settingsFailed:
-      'No se pudieron guardar sus ajustes. Revisa el tema, el idioma, el recordatorio y el nombre de tu biblioteca.',
+      'No se pudieron guardar los ajustes. Revisa el tema, el idioma, el recordatorio y el nombre de tu biblioteca.',
   },
   links: {
     takenDown_one:
@@ -75,7 +75,7 @@ export const backup = {
     title: 'Eliminar todos los datos',
     question: '¿Eliminar todos los datos?',
     message:
-      'Todas las citas, los libros y las portadas se borran de este teléfono, junto con lo eliminado recientemente y los cuadernos reemplazados. No se puede deshacer.',
+      'Se borrarán de este teléfono todas las citas, los libros y las portadas, junto con Eliminados recientemente y los cuadernos reemplazados. No se puede deshacer.',
     noBackup: 'No has exportado ninguna copia de seguridad.',
     action: 'Eliminar todo',
     deleting: 'Eliminando todo…',
@@ -92,29 +92,31 @@ export const backup = {
     covers: 'La portada {{position, number}}',
   },
   errors: {
-    notABackup: 'Este archivo no es una copia de seguridad de Frasario.',
+    notABackup:
+      'Este archivo no es una copia de seguridad de Frasario. Elige el que se creó al exportar la copia.',
     newerVersion:
       'Esta copia de seguridad se hizo con una versión más reciente de Frasario. Actualiza la app para importarla.',
     cutShort:
       'Esta copia de seguridad está incompleta. Quizá no terminó de copiarse o descargarse: vuelve a obtener el archivo.',
     damaged:
-      'Esta copia de seguridad está dañada: una parte no es JSON válido.',
+      'Esta copia de seguridad está dañada: una parte no es JSON válido. Usa el archivo original o exporta otra copia.',
     encoding:
       'Esta copia de seguridad se volvió a guardar con otra codificación de texto. Usa el archivo original o guárdalo como UTF-8.',
     tooLarge:
-      'Este archivo ocupa {{size, number}} MB. Una copia de seguridad puede ocupar hasta {{limit, number}} MB.',
+      'Este archivo ocupa {{size, number}} MB. Una copia de seguridad puede ocupar hasta {{limit, number}} MB. Comprueba que sea el archivo correcto.',
     tooMuchText:
-      'Hay demasiado texto para una copia de seguridad. El límite es de {{limit, number}} MB, sin contar las portadas.',
+      'Hay demasiado texto para una copia de seguridad. El límite es de {{limit, number}} MB, sin contar las portadas. Usa Exportar citas en su lugar.',
     itemTooLarge:
-      'Un elemento de esta copia de seguridad supera el límite de {{limit, number}} MB.',
-    badPart: 'La parte «{{field}}» de esta copia de seguridad no es válida.',
+      'Un elemento de esta copia de seguridad supera el límite de {{limit, number}} MB. Usa el archivo original o exporta otra copia.',
+    badPart:
+      'La parte «{{field}}» de esta copia de seguridad no es válida. Usa el archivo original o exporta otra copia.',
     badField:
-      '$t(backup.rows.{{section}}) de esta copia de seguridad no se puede leer: su campo «{{field}}» falta, es demasiado largo o no es válido.',
+      '$t(backup.rows.{{section}}) de esta copia de seguridad tiene un problema: el campo «{{field}}» falta, es demasiado largo o no es válido. Usa el archivo original o exporta otra copia.',
     repeatedId:
-      '$t(backup.rows.{{section}}) de esta copia de seguridad repite un identificador que ya está en uso.',
+      '$t(backup.rows.{{section}}) de esta copia de seguridad repite un identificador que ya está en uso. Usa el archivo original o exporta otra copia.',
     unknownId:
-      '$t(backup.rows.{{section}}) de esta copia de seguridad apunta, en «{{field}}», a un identificador que no está en el archivo.',
+      '$t(backup.rows.{{section}}) de esta copia de seguridad apunta, en «{{field}}», a un identificador que no está en el archivo. Usa el archivo original o exporta otra copia.',
     copyDamaged:
-      'Ese cuaderno anterior está dañado o ya no existe, así que no se puede recuperar.',
+      'Ese cuaderno anterior está dañado o ya no existe, así que no se puede recuperar. Si tienes una copia de seguridad, impórtala.',
   },
 };

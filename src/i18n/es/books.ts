@@ -24,7 +24,7 @@ export const books = {
   byKind: 'Por tipo',
   byPage: 'Por página',
   noQuotes: {
-    title: 'Aquí aún no hay citas',
+    title: 'Aún no hay citas',
     message: 'Toca + para guardar la primera.',
   },
   addToList: 'Añadir a una lista',
@@ -48,7 +48,7 @@ export const books = {
     confirm: 'Sacar de la serie',
   },
   series: {
-    rename: 'Cambiar el nombre de la serie',
+    rename: 'Renombrar serie',
     cast: 'Personajes',
     noCast: 'Añade un personaje a una cita de estos libros y aparecerá aquí.',
   },

@@ -11,7 +11,7 @@ export const characters = {
   },
   alsoCalled: 'También: {{names}}',
   appearsIn: 'Aparece en',
-  noQuotes: 'Elige este personaje al editar una cita y la cita aparecerá aquí.',
+  noQuotes: 'Elige este personaje al editar una cita y la verás aquí.',
   link: {
     action: 'Vincular a otro libro',
     none: 'No hay otro libro que vincular',
@@ -20,14 +20,14 @@ export const characters = {
   unlink: {
     action: 'Quitar de un libro',
     title: '¿Quitar a {{name}} de «{{title}}»?',
-    message: 'Las citas de ese libro dejarán de nombrar a este personaje.',
+    message: 'Este personaje se quitará de las citas de ese libro.',
     confirm: 'Quitar',
     done: 'Se quitó del libro',
   },
   merge: {
     action: 'Combinar con otro personaje',
     filter: 'Filtrar personajes',
-    none: 'No hay otro personaje con ese nombre.',
+    none: 'No se encontró otro personaje.',
     title: '¿Combinar a {{duplicate}} con {{kept}}?',
     message:
       '{{kept}} conservará las citas, los libros, las notas y los nombres de ambos.',

@@ -1,5 +1,5 @@
 export const common = {
-  shareAsLink: 'Compartir con un enlace',
+  shareAsLink: 'Compartir por enlace',
   exportQuotes: 'Exportar citas',
   pages: {
     links: 'Enlaces compartidos',
@@ -19,7 +19,7 @@ export const common = {
   stop: 'Detener',
   saving: 'Guardando…',
   failed: 'No se pudo completar',
-  rename: 'Cambiar nombre',
+  rename: 'Renombrar',
   recoverable:
     'Podrás recuperarlo durante 30 días en Eliminados recientemente.',
   appName: 'Frasario',
@@ -49,10 +49,6 @@ export const common = {
   bookCount_other: '{{count, number}} libros',
   characterCount_one: '{{count, number}} personaje',
   characterCount_other: '{{count, number}} personajes',
-  tagCount_one: '{{count, number}} etiqueta',
-  tagCount_other: '{{count, number}} etiquetas',
-  listCount_one: '{{count, number}} lista',
-  listCount_other: '{{count, number}} listas',
   tabs: {
     home: 'Inicio',
     library: 'Biblioteca',
@@ -86,7 +82,7 @@ export const common = {
       'Si lo eliminaste, estará 30 días en Eliminados recientemente, en Ajustes.',
   },
   crash: {
-    title: 'Esta pantalla tuvo un problema',
+    title: 'Algo falló en esta pantalla',
     message: 'Tu cuaderno está a salvo. Vuelve atrás e inténtalo de nuevo.',
   },
   errors: {
@@ -95,13 +91,13 @@ export const common = {
       'Un personaje solo puede estar en varios libros si son de la misma serie. Primero ponles el mismo nombre de serie.',
     badNumber: 'Escribe un número, como 2 o 2,5.',
     badRating: 'La valoración va de 0 a 5 estrellas.',
-    required: 'Esto no puede quedar vacío.',
+    required: 'Completa este campo.',
     tooLong_one:
       'Sobra {{count, number}} carácter. El límite es {{max, number}}.',
     tooLong_other:
       'Sobran {{count, number}} caracteres. El límite es {{max, number}}.',
     diskFull:
-      'El teléfono no tiene espacio, así que no se guardó. Libera un poco e inténtalo de nuevo.',
+      'No se guardó porque el teléfono no tiene espacio. Libera un poco e inténtalo de nuevo.',
     unexpected: 'No se pudo completar. Inténtalo de nuevo.',
   },
 };

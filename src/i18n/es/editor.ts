@@ -19,7 +19,7 @@ export const editor = {
   saved: 'Cita guardada',
   tidy: 'Limpiar texto',
   undoTidy: 'Deshacer limpieza',
-  draftRestored: 'Recuperamos tu borrador',
+  draftRestored: 'Borrador recuperado',
   namesake: {
     title: '{{name}} ya está en esta serie',
     message:
@@ -29,7 +29,7 @@ export const editor = {
   },
   moving: {
     title: '¿Cambiar de libro?',
-    message_one: '{{names}} no está en ese libro y se quitará.',
+    message_one: 'Este personaje no está en ese libro y se quitará: {{names}}.',
     message_other:
       'Estos personajes no están en ese libro y se quitarán: {{names}}.',
     confirm: 'Cambiar de libro',

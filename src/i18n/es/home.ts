@@ -5,7 +5,7 @@ export const home = {
   backToDaily: 'Volver a la cita de hoy',
   onlyOne: 'Solo hay una cita guardada',
   empty: {
-    title: 'Guarda las líneas que te acompañan',
+    title: 'Guarda las frases que te marcan',
     message:
       'Escribe o dicta una cita y cada mañana te esperará una aquí. Todo se queda en tu teléfono.',
     action: 'Guarda tu primera cita',

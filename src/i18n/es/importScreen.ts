@@ -46,9 +46,9 @@ export const importScreen = {
   staysDeleted: 'Lo que eliminaste antes no vuelve.',
   nothingNew: 'Este archivo no trae nada nuevo para tu cuaderno.',
   links_one:
-    'Un enlace activo mostraría lo que añade este archivo: {{names}}. Te preguntaremos antes.',
+    'Un enlace publicado mostraría lo que añade este archivo: {{names}}. Te preguntaremos antes.',
   links_other:
-    '{{count, number}} enlaces activos mostrarían lo que añade este archivo: {{names}}. Te preguntaremos antes.',
+    '{{count, number}} enlaces publicados mostrarían lo que añade este archivo: {{names}}. Te preguntaremos antes.',
   skipped_one: '{{count, number}} registro omitido',
   skipped_other: '{{count, number}} registros omitidos',
   skippedHint: 'Ver por qué',
@@ -74,14 +74,14 @@ export const importScreen = {
     title_one: '{{count, number}} libro no tiene portada',
     title_other: '{{count, number}} libros no tienen portada',
     message:
-      'Para buscar portadas, los títulos se envían a Open Library. Solo se usan las coincidencias seguras.',
+      'Para buscar portadas, los títulos se envían a Open Library. Solo se usan las coincidencias claras.',
     found_one: 'Se encontró {{count, number}} portada.',
     found_other: 'Se encontraron {{count, number}} portadas.',
     finished: 'Para los demás, edita el libro y elige una portada o una foto.',
     stopped: 'Detuviste la búsqueda; puedes iniciarla de nuevo.',
     needsConnection:
-      'Las portadas necesitan conexión. Vuelve a intentarlo cuando la tengas.',
+      'Las portadas necesitan conexión. Inténtalo de nuevo cuando la tengas.',
     diskFull:
-      'Tu teléfono se quedó sin espacio. Libera un poco y vuelve a intentarlo.',
+      'El teléfono no tiene espacio. Libera un poco e inténtalo de nuevo.',
   },
 };

@@ -7,7 +7,7 @@ export const library = {
   orders: {
     title: 'Título',
     author: 'Autor',
-    added: 'Fecha en que se añadió',
+    added: 'Últimos añadidos',
   },
   empty: {
     title: 'Tu estantería está vacía',

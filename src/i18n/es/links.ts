@@ -51,9 +51,9 @@ export const links = {
     behind:
       'Hasta que vuelvas a tener conexión, la página muestra lo mismo que antes.',
     notOpenYet:
-      'Ya puedes enviar el enlace. La página abrirá cuando vuelvas a tener conexión.',
+      'Ya puedes enviar el enlace. La página se abrirá cuando vuelvas a tener conexión.',
     expired:
-      'La página ya no abre. Para reabrirla, edita el enlace y elige una fecha posterior.',
+      'La página ya no se abre. Para reabrirla, edita el enlace y elige una fecha posterior.',
     paused:
       'Este enlace viene de una copia de seguridad o de una recuperación. Su página puede seguir en línea, y no se le envía nada hasta que lo revises.',
   },
@@ -61,9 +61,9 @@ export const links = {
     action: 'Eliminar enlace',
     title: '¿Eliminar el enlace para {{name}}?',
     message:
-      'Su página se borra y la dirección no vuelve a abrir. No se puede deshacer.',
+      'Su página se borrará y la dirección no volverá a funcionar. No se puede deshacer.',
     fromBackup:
-      'Llegó en una copia de seguridad. Si es de otra persona, quítalo solo de este teléfono. Eliminar su página no se puede deshacer.',
+      'Viene de una copia de seguridad. Si es de otra persona, quítalo solo de este teléfono. Eliminar su página no se puede deshacer.',
     withPage: 'Eliminar enlace y página',
     onlyHere: 'Quitar solo de este teléfono',
     done: 'Enlace eliminado',
@@ -110,11 +110,11 @@ export const links = {
     page: 'Última página que leyó',
     explained:
       'Se quedan en tu teléfono las citas posteriores, las que no tienen página o libro, tu reseña, los tomos siguientes, los papeles y los personajes aún no citados.',
-    summary: '{{title}}, hasta la p. {{page}}',
+    summary: '{{title}}, hasta la pág. {{page}}',
   },
   tags: {
     title: 'Etiquetas',
-    any: 'Con cualquiera o sin ninguna',
+    any: 'Con o sin etiquetas',
     filter: 'Filtrar etiquetas',
     none: 'Etiqueta algunas citas y podrás compartir solo esas.',
     noMatch: 'Ninguna etiqueta coincide. Prueba con parte del nombre.',
@@ -125,7 +125,7 @@ export const links = {
     inDays_one: 'En {{count, number}} día',
     inDays_other: 'En {{count, number}} días',
     explained:
-      'Elige el último día en que abre la página. Después, el servidor la borra.',
+      'Elige hasta qué día se podrá abrir la página. Después, el servidor la borrará.',
     previousMonth: 'Mes anterior',
     nextMonth: 'Mes siguiente',
   },
@@ -142,7 +142,7 @@ export const links = {
     nothing:
       'Por ahora la página quedaría vacía. Vuelve para elegir más, o publícala y se llenará cuando guardes citas que encajen.',
     checkSeries:
-      'Este enlace llegó en una copia de seguridad y se detiene en una página. Si la serie de ese libro cambió, puede mostrar un tomo que antes ocultaba. Revisa los libros de abajo.',
+      'Este enlace viene de una copia de seguridad y solo llega hasta cierta página de un libro. Si la serie de ese libro cambió, puede mostrar un tomo que antes ocultaba. Revisa los libros de abajo.',
     covers_one: '{{count, number}} portada',
     covers_other: '{{count, number}} portadas',
     comments_one: '{{count, number}} comentario',
@@ -153,19 +153,19 @@ export const links = {
   errors: {
     noBooks: 'Elige al menos un libro.',
     noLists: 'Elige al menos una lista.',
-    badPage: 'Escribe la página como un número entero.',
+    badPage: 'Escribe solo el número de la página.',
     pastDate: 'Esa fecha ya pasó. Elige hoy o un día posterior.',
     stopBookGone:
-      'El libro en el que se detiene este enlace ya no está en tu cuaderno. Elige otro libro o quita el límite.',
+      'El libro que marca el límite de este enlace ya no está en tu cuaderno. Elige otro libro o quita el límite.',
     unreachable:
       'No se pudo actualizar la página. Frasario lo seguirá intentando por su cuenta.',
     tooLarge:
       'Es más de lo que cabe en una página. Comparte menos libros o repártelos en varios enlaces.',
     refused:
-      'El servidor no aceptó esta página ({{field}}). Actualiza Frasario y vuelve a intentarlo.',
+      'El servidor no aceptó esta página ({{field}}). Actualiza Frasario e inténtalo de nuevo.',
     notOwner:
       'El servidor no reconoce este enlace como tuyo. Elimínalo y crea uno nuevo.',
     takenDown:
-      'Esta página se retiró y su dirección ya no abre. Publícala de nuevo para obtener otra dirección.',
+      'Esta página se retiró y su dirección ya no funciona. Publícala de nuevo para obtener otra dirección.',
   },
 };

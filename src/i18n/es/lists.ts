@@ -2,7 +2,7 @@ export const lists = {
   title: 'Lista',
   new: 'Nueva lista',
   name: 'Nombre de la lista',
-  rename: 'Cambiar el nombre de la lista',
+  rename: 'Renombrar lista',
   none: {
     title: 'Aún no hay listas',
     message:

@@ -1,7 +1,7 @@
 export const search = {
   field: 'Buscar',
   hint: 'Citas, libros, personajes',
-  preparing: 'Preparando tu cuaderno para buscar…',
+  preparing: 'Preparando la búsqueda…',
   found_one: '{{count, number}} resultado',
   found_other: '{{count, number}} resultados',
   shownOf: '{{shown, number}} de {{total, number}}',
@@ -38,7 +38,7 @@ export const search = {
   goneTag: 'Etiqueta eliminada',
   goneBook: 'Libro eliminado',
   nothing: {
-    title: 'No se encontró nada para «{{text}}»',
+    title: 'Sin resultados para «{{text}}»',
     noQuotes: 'Ninguna cita coincide',
     tryWords: 'Revisa la ortografía o prueba con menos palabras.',
     tryFilters: 'Quita algún filtro para ampliar la búsqueda.',

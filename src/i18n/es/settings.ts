@@ -16,7 +16,7 @@ export const settings = {
   reminder: 'Recordatorio diario',
   reminderTime: 'Hora del recordatorio',
   reminderRefused:
-    'Las notificaciones de Frasario están desactivadas, así que el recordatorio sigue apagado.',
+    'Las notificaciones de Frasario están desactivadas, así que no se puede activar el recordatorio.',
   about: {
     title: 'Acerca de',
     version: 'Versión {{version}}',
@@ -39,6 +39,6 @@ export const settings = {
     openLibrary:
       'Las portadas y las sinopsis proceden de Open Library, un proyecto de Internet Archive.',
     fonts:
-      'Las tipografías son Literata e Inter, de los autores de cada proyecto, con licencia SIL Open Font 1.1. Los iconos son Material Design Icons, de Pictogrammers, con licencia Apache 2.0.',
+      'Las tipografías son Literata e Inter, de los autores de cada proyecto, bajo la SIL Open Font License 1.1. Los iconos son Material Design Icons, de Pictogrammers, con licencia Apache 2.0.',
   },
 };

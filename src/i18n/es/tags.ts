@@ -2,9 +2,9 @@ export const tags = {
   title: 'Etiquetas',
   filter: 'Buscar una etiqueta',
   actions: 'Acciones para {{name}}',
-  rename: 'Cambiar el nombre de la etiqueta',
+  rename: 'Renombrar etiqueta',
   name: 'Nombre',
-  renamed: 'Nombre cambiado',
+  renamed: 'Etiqueta renombrada',
   merge: {
     action: 'Combinar con otra etiqueta',
     choose: 'Combinar «{{name}}» con…',

@@ -13,7 +13,7 @@ export const backup = {
   },
   import: {
     title: 'Importar backup',
-    hint: 'Mescle ou substitua este caderno',
+    hint: 'Mescle ou substitua seu caderno',
     reading: 'Lendo o backup…',
     holds: 'Neste backup',
     how: 'O que fazer com ele',
@@ -54,7 +54,7 @@ export const backup = {
     saving: 'Restaurando seu caderno…',
     done: 'Caderno restaurado',
     settingsFailed:
-      'Não foi possível salvar os ajustes dele. Confira o tema, o idioma, o lembrete e o nome da sua biblioteca.',
+      'Não foi possível salvar os ajustes. Confira o tema, o idioma, o lembrete e o nome da sua biblioteca.',
   },
   links: {
     takenDown_one:
@@ -62,9 +62,9 @@ export const backup = {
     takenDown_other:
       'Estes links sairão do ar, e as páginas deles deixarão de abrir: {{names}}.',
     waiting_one:
-      'Veio junto {{count, number}} link. Ele não publica nada até você confirmá-lo em Links compartilhados.',
+      'Inclui {{count, number}} link. Ele não publica nada até você confirmá-lo em Links compartilhados.',
     waiting_other:
-      'Vieram junto {{count, number}} links. Eles não publicam nada até você confirmá-los em Links compartilhados.',
+      'Inclui {{count, number}} links. Eles não publicam nada até você confirmá-los em Links compartilhados.',
     review: 'Revisar links',
   },
   bringBack: {
@@ -75,7 +75,7 @@ export const backup = {
     title: 'Excluir todos os dados',
     question: 'Excluir todos os dados?',
     message:
-      'Todas as citações, os livros e as capas são apagados deste celular, junto com os itens excluídos recentemente e os cadernos substituídos. Não dá para desfazer.',
+      'Todas as citações, os livros e as capas serão apagados deste celular, junto com os itens excluídos recentemente e os cadernos substituídos. Não é possível desfazer.',
     noBackup: 'Você não exportou nenhum backup.',
     action: 'Excluir tudo',
     deleting: 'Excluindo tudo…',
@@ -92,28 +92,31 @@ export const backup = {
     covers: 'A capa {{position, number}}',
   },
   errors: {
-    notABackup: 'Este arquivo não é um backup do Frasario.',
+    notABackup:
+      'Este arquivo não é um backup do Frasario. Escolha o que foi criado em Exportar backup.',
     newerVersion:
       'Este backup foi feito por uma versão mais recente do Frasario. Atualize o app para importá-lo.',
     cutShort:
       'Este backup está incompleto. Talvez a cópia ou o download não tenha terminado: obtenha o arquivo de novo.',
-    damaged: 'Este backup está danificado: parte dele não é um JSON válido.',
+    damaged:
+      'Este backup está danificado: parte dele não é um JSON válido. Use o arquivo original ou exporte outro backup.',
     encoding:
       'Este backup foi salvo de novo com outra codificação de texto. Use o arquivo original ou salve-o como UTF-8.',
     tooLarge:
-      'Este arquivo tem {{size, number}} MB. Um backup pode ter até {{limit, number}} MB.',
+      'Este arquivo tem {{size, number}} MB. Um backup pode ter até {{limit, number}} MB. Confira se é o arquivo certo.',
     tooMuchText:
-      'Há texto demais para um backup. O limite é de {{limit, number}} MB, sem contar as capas.',
+      'Há texto demais para um backup. O limite é de {{limit, number}} MB, sem contar as capas. Em vez disso, use Exportar citações.',
     itemTooLarge:
-      'Um item deste backup passa do limite de {{limit, number}} MB.',
-    badPart: 'A parte “{{field}}” deste backup não é válida.',
+      'Um item deste backup passa do limite de {{limit, number}} MB. Use o arquivo original ou exporte outro backup.',
+    badPart:
+      'A parte “{{field}}” deste backup não é válida. Use o arquivo original ou exporte outro backup.',
     badField:
-      '$t(backup.rows.{{section}}) deste backup tem um problema: o campo “{{field}}” está faltando, é longo demais ou não é válido.',
+      '$t(backup.rows.{{section}}) deste backup tem um problema: o campo “{{field}}” está faltando, é longo demais ou não é válido. Use o arquivo original ou exporte outro backup.',
     repeatedId:
-      '$t(backup.rows.{{section}}) deste backup repete um identificador que já está em uso.',
+      '$t(backup.rows.{{section}}) deste backup repete um identificador que já está em uso. Use o arquivo original ou exporte outro backup.',
     unknownId:
-      '$t(backup.rows.{{section}}) deste backup aponta, em “{{field}}”, para um identificador que não está no arquivo.',
+      '$t(backup.rows.{{section}}) deste backup aponta, em “{{field}}”, para um identificador que não está no arquivo. Use o arquivo original ou exporte outro backup.',
     copyDamaged:
-      'Esse caderno anterior está danificado ou não existe mais, então não dá para recuperá-lo.',
+      'Esse caderno anterior está danificado ou não existe mais, então não é possível recuperá-lo. Se você tiver um backup, importe-o.',
   },
 };

@@ -24,7 +24,7 @@ export const books = {
   byKind: 'Por tipo',
   byPage: 'Por página',
   noQuotes: {
-    title: 'Ainda não há citações aqui',
+    title: 'Ainda não há citações',
     message: 'Toque em + para salvar a primeira.',
   },
   addToList: 'Adicionar a uma lista',

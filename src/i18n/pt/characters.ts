@@ -21,18 +21,18 @@ export const characters = {
   unlink: {
     action: 'Remover de um livro',
     title: 'Remover {{name}} de “{{title}}”?',
-    message: 'As citações desse livro deixarão de indicar este personagem.',
+    message: 'Este personagem será removido das citações desse livro.',
     confirm: 'Remover',
     done: 'Removido do livro',
   },
   merge: {
     action: 'Mesclar com outro personagem',
     filter: 'Filtrar personagens',
-    none: 'Não há outro personagem com esse nome.',
+    none: 'Nenhum outro personagem encontrado.',
     title: 'Mesclar {{duplicate}} com {{kept}}?',
     message:
       '{{kept}} fica com as citações, os livros, as notas e os nomes dos dois.',
-    refused: 'Ainda não dá para mesclar os dois',
+    refused: 'Ainda não é possível mesclar',
     confirm: 'Mesclar',
     done: 'Personagens mesclados',
   },

@@ -9,18 +9,18 @@ export const common = {
     title_one: 'Mostrar mais em um link publicado?',
     title_other: 'Mostrar mais em {{count, number}} links publicados?',
     message_one:
-      'Isto acrescenta conteúdo à página deste link: {{names}}. Quem tiver o link vai ver.',
+      'Isso adiciona conteúdo à página deste link: {{names}}. Quem tiver o link vai ver.',
     message_other:
-      'Isto acrescenta conteúdo às páginas destes links: {{names}}. Quem tiver os links vai ver.',
+      'Isso adiciona conteúdo às páginas destes links: {{names}}. Quem tiver os links vai ver.',
     confirm: 'Continuar e compartilhar',
   },
-  recovered: 'Seu caderno precisou de um reparo',
+  recovered: 'Seu caderno foi reparado',
   notOpened: 'Não foi possível abrir seu caderno',
   stop: 'Parar',
   saving: 'Salvando…',
   failed: 'Não foi possível concluir',
   rename: 'Renomear',
-  recoverable: 'Você pode recuperar por 30 dias em Excluídos recentemente.',
+  recoverable: 'Você pode recuperá-lo por 30 dias em Excluídos recentemente.',
   appName: 'Frasario',
   save: 'Salvar',
   cancel: 'Cancelar',
@@ -48,10 +48,6 @@ export const common = {
   bookCount_other: '{{count, number}} livros',
   characterCount_one: '{{count, number}} personagem',
   characterCount_other: '{{count, number}} personagens',
-  tagCount_one: '{{count, number}} etiqueta',
-  tagCount_other: '{{count, number}} etiquetas',
-  listCount_one: '{{count, number}} lista',
-  listCount_other: '{{count, number}} listas',
   tabs: {
     home: 'Início',
     library: 'Biblioteca',
@@ -85,7 +81,7 @@ export const common = {
       'Se você o excluiu, ele fica 30 dias em Excluídos recentemente, em Ajustes.',
   },
   crash: {
-    title: 'Esta tela teve um problema',
+    title: 'Algo falhou nesta tela',
     message: 'Seu caderno está a salvo. Volte e tente de novo.',
   },
   errors: {
@@ -94,7 +90,7 @@ export const common = {
       'Um personagem só pode estar em vários livros se eles forem da mesma série. Primeiro dê a eles o mesmo nome de série.',
     badNumber: 'Digite um número, como 2 ou 2,5.',
     badRating: 'A avaliação vai de 0 a 5 estrelas.',
-    required: 'Isto não pode ficar vazio.',
+    required: 'Preencha este campo.',
     tooLong_one:
       'Há {{count, number}} caractere a mais. O limite é {{max, number}}.',
     tooLong_other:

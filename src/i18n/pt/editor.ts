@@ -18,8 +18,8 @@ export const editor = {
   saveAndAdd: 'Salvar e adicionar outra',
   saved: 'Citação salva',
   tidy: 'Arrumar texto',
-  undoTidy: 'Desfazer arrumação',
-  draftRestored: 'Seu rascunho foi recuperado',
+  undoTidy: 'Voltar ao original',
+  draftRestored: 'Rascunho recuperado',
   namesake: {
     title: '{{name}} já está nesta série',
     message:
@@ -29,9 +29,10 @@ export const editor = {
   },
   moving: {
     title: 'Mudar de livro?',
-    message_one: '{{names}} não está nesse livro e será retirado.',
+    message_one:
+      'Este personagem não está nesse livro e será removido: {{names}}.',
     message_other:
-      'Estes personagens não estão nesse livro e serão retirados: {{names}}.',
+      'Estes personagens não estão nesse livro e serão removidos: {{names}}.',
     confirm: 'Mudar de livro',
   },
 };

@@ -5,7 +5,7 @@ export const home = {
   backToDaily: 'Voltar à citação de hoje',
   onlyOne: 'Só há uma citação salva',
   empty: {
-    title: 'Guarde as linhas que ficam com você',
+    title: 'Guarde as frases que marcam você',
     message:
       'Digite ou dite uma citação, e toda manhã haverá uma aqui à sua espera. Tudo fica no seu celular.',
     action: 'Salve sua primeira citação',

@@ -45,9 +45,9 @@ export const importScreen = {
   staysDeleted: 'O que você excluiu antes não volta.',
   nothingNew: 'Este arquivo não traz nada de novo para o seu caderno.',
   links_one:
-    'Um link ativo mostraria o que este arquivo adiciona: {{names}}. Vamos perguntar antes.',
+    'Um link publicado mostraria o que este arquivo adiciona: {{names}}. Vamos perguntar antes.',
   links_other:
-    '{{count, number}} links ativos mostrariam o que este arquivo adiciona: {{names}}. Vamos perguntar antes.',
+    '{{count, number}} links publicados mostrariam o que este arquivo adiciona: {{names}}. Vamos perguntar antes.',
   skipped_one: '{{count, number}} registro ignorado',
   skipped_other: '{{count, number}} registros ignorados',
   skippedHint: 'Ver o motivo',
@@ -73,13 +73,13 @@ export const importScreen = {
     title_one: '{{count, number}} livro está sem capa',
     title_other: '{{count, number}} livros estão sem capa',
     message:
-      'Para buscar capas, os títulos são enviados à Open Library. Só entram as correspondências certas.',
+      'Para buscar capas, os títulos são enviados à Open Library. Só entram os resultados que não deixam dúvida.',
     found_one: '{{count, number}} capa encontrada.',
     found_other: '{{count, number}} capas encontradas.',
     finished: 'Para os demais, edite o livro e escolha uma capa ou uma foto.',
     stopped: 'Você parou a busca e pode iniciá-la de novo.',
     needsConnection:
       'As capas precisam de conexão. Tente de novo quando estiver on-line.',
-    diskFull: 'Seu celular ficou sem espaço. Libere um pouco e tente de novo.',
+    diskFull: 'O celular está sem espaço. Libere um pouco e tente de novo.',
   },
 };

@@ -7,7 +7,7 @@ export const library = {
   orders: {
     title: 'Título',
     author: 'Autor',
-    added: 'Data de inclusão',
+    added: 'Data de adição',
   },
   empty: {
     title: 'Sua estante está vazia',

@@ -52,7 +52,7 @@ export const links = {
     notOpenYet:
       'Você já pode enviar o link. A página abre quando a conexão voltar.',
     expired:
-      'A página não abre mais. Para reabri-la, edite o link e escolha uma data mais à frente.',
+      'A página não abre mais. Para reabri-la, edite o link e escolha uma data futura.',
     paused:
       'Este link veio de um backup ou de uma recuperação. A página ainda pode estar no ar, e nada é enviado a ela até você revisá-lo.',
   },
@@ -113,7 +113,7 @@ export const links = {
   },
   tags: {
     title: 'Etiquetas',
-    any: 'Com qualquer uma ou nenhuma',
+    any: 'Com ou sem etiquetas',
     filter: 'Filtrar etiquetas',
     none: 'Coloque etiquetas em algumas citações para compartilhar só essas.',
     noMatch: 'Nenhuma etiqueta corresponde. Tente parte do nome.',
@@ -138,9 +138,9 @@ export const links = {
     alwaysKept:
       'Para quem é o link, suas etiquetas e datas, e tudo o que não aparece abaixo',
     nothing:
-      'Por enquanto a página ficaria vazia. Volte para escolher mais, ou publique e ela se preenche conforme você salvar citações que se encaixem.',
+      'Por enquanto, a página ficaria vazia. Volte para escolher mais ou publique assim: as citações que se encaixarem vão aparecer conforme você as salvar.',
     checkSeries:
-      'Este link veio de um backup e vai só até uma página. Se a série desse livro mudou, ele pode mostrar um volume que antes ocultava. Confira os livros abaixo.',
+      'Este link veio de um backup e vai só até certa página de um livro. Se a série desse livro mudou, ele pode mostrar um volume que antes ocultava. Confira os livros abaixo.',
     covers_one: '{{count, number}} capa',
     covers_other: '{{count, number}} capas',
     comments_one: '{{count, number}} comentário',
@@ -151,10 +151,10 @@ export const links = {
   errors: {
     noBooks: 'Escolha pelo menos um livro.',
     noLists: 'Escolha pelo menos uma lista.',
-    badPage: 'Digite a página como um número inteiro.',
-    pastDate: 'Essa data já passou. Escolha hoje ou um dia mais à frente.',
+    badPage: 'Digite só o número da página.',
+    pastDate: 'Essa data já passou. Escolha hoje ou uma data futura.',
     stopBookGone:
-      'O livro em que este link para não está mais no seu caderno. Escolha outro livro ou remova o limite.',
+      'O livro que marca o limite deste link não está mais no seu caderno. Escolha outro livro ou remova o limite.',
     unreachable:
       'Não foi possível atualizar a página. O Frasario vai continuar tentando sozinho.',
     tooLarge:

@@ -1,7 +1,7 @@
 export const search = {
   field: 'Buscar',
   hint: 'Citações, livros, personagens',
-  preparing: 'Preparando seu caderno para a busca…',
+  preparing: 'Preparando a busca…',
   found_one: '{{count, number}} resultado',
   found_other: '{{count, number}} resultados',
   shownOf: '{{shown, number}} de {{total, number}}',

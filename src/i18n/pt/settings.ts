@@ -22,7 +22,7 @@ export const settings = {
     version: 'Versão {{version}}',
     tagline:
       'Um caderno particular para as citações dos seus livros. Sem conta, sem rastreamento e sem anúncios.',
-    leaves: 'O que sai do seu celular, e quando',
+    leaves: 'O que sai do seu celular e quando',
     covers: {
       title: 'Buscas de capas',
       text: 'O título de um livro vai para a Open Library enquanto você digita ou quando pede a capa.',
@@ -33,12 +33,12 @@ export const settings = {
     },
     rest: {
       title: 'Nada mais',
-      text: 'O ditado e os lembretes funcionam no celular. Imagens, exportações e backups vão só para onde você os enviar. O caderno fica fora dos backups na nuvem, então exporte um de vez em quando.',
+      text: 'O ditado e os lembretes funcionam no celular. Imagens, exportações e backups vão só para onde você os enviar. O caderno fica fora dos backups na nuvem, então exporte o seu próprio backup de vez em quando.',
     },
     credits: 'Créditos',
     openLibrary:
       'As capas e as sinopses vêm da Open Library, um projeto do Internet Archive.',
     fonts:
-      'As fontes são Literata e Inter, dos autores de cada projeto, sob a licença SIL Open Font 1.1. Os ícones são os Material Design Icons, da Pictogrammers, sob a licença Apache 2.0.',
+      'As fontes são Literata e Inter, dos autores de cada projeto, sob a SIL Open Font License 1.1. Os ícones são os Material Design Icons, da Pictogrammers, sob a licença Apache 2.0.',
   },
 };

@@ -2,7 +2,7 @@ export const storage = {
   recovered:
     'Não foi possível ler um dos arquivos do seu caderno. Tudo foi recuperado de uma cópia anterior.',
   partlyRecovered:
-    'Parte do seu caderno estava danificada ou faltando. Tudo o que dava para ler foi recuperado, mas podem faltar citações ou alterações. Os arquivos danificados continuam neste celular. Se você tem um backup, mescle-o para completar o que falta.',
+    'Parte do seu caderno estava danificada ou faltando. Tudo o que dava para ler foi recuperado, mas podem faltar citações ou alterações. Os arquivos danificados continuam neste celular. Se você tiver um backup, mescle-o para completar o que falta.',
   linksPaused:
     'Suas páginas compartilhadas continuam como estavam. Elas só serão atualizadas quando você revisar cada link, pois algo que você ocultou ou excluiu pode ter voltado.',
   unreadable:

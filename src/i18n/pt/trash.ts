@@ -1,7 +1,7 @@
 export const trash = {
   title: 'Excluídos recentemente',
   hint: 'O que você exclui fica aqui por 30 dias',
-  empty: 'Nada foi excluído',
+  empty: 'Nada por aqui',
   daysLeft_one: 'Resta {{count, number}} dia',
   daysLeft_other: 'Restam {{count, number}} dias',
   restore: 'Recuperar',
