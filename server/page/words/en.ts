@@ -1,4 +1,4 @@
-import type { CharacterRole, QuoteKind } from '../../../contract/vocabulary';
+import { NAMES } from '../../../contract/names';
 
 export const en = {
   untitled: 'A library of quotes',
@@ -28,21 +28,7 @@ export const en = {
   firstPage: 'Start reading',
   empty: 'Nothing here yet. This page updates on its own, so come back later.',
   colophon: 'Frasario, a notebook for quotes',
-  kinds: {
-    phrase: 'Phrase',
-    paragraph: 'Paragraph',
-    dialogue: 'Dialogue',
-    idea: 'Idea',
-    vocabulary: 'Vocabulary',
-    verse: 'Verse',
-  } satisfies Record<QuoteKind, string>,
-  roles: {
-    protagonist: 'Protagonist',
-    antagonist: 'Antagonist',
-    secondary: 'Secondary',
-    mentioned: 'Mentioned',
-    other: 'Other',
-  } satisfies Record<CharacterRole, string>,
+  ...NAMES.en,
   notices: {
     notFound: {
       title: 'Page not found',

@@ -1,3 +1,4 @@
+import { NAMES } from '../../../contract/names';
 import type { en } from './en';
 
 export const es: typeof en = {
@@ -29,21 +30,7 @@ export const es: typeof en = {
   empty:
     'Todavía no hay nada aquí. Esta página se actualiza sola: vuelve más tarde.',
   colophon: 'Frasario, un cuaderno de citas',
-  kinds: {
-    phrase: 'Frase',
-    paragraph: 'Párrafo',
-    dialogue: 'Diálogo',
-    idea: 'Idea',
-    vocabulary: 'Vocabulario',
-    verse: 'Verso',
-  },
-  roles: {
-    protagonist: 'Protagonista',
-    antagonist: 'Antagonista',
-    secondary: 'Secundario',
-    mentioned: 'Mencionado',
-    other: 'Otro',
-  },
+  ...NAMES.es,
   notices: {
     notFound: {
       title: 'Página no encontrada',

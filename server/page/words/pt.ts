@@ -1,3 +1,4 @@
+import { NAMES } from '../../../contract/names';
 import type { en } from './en';
 
 export const pt: typeof en = {
@@ -29,21 +30,7 @@ export const pt: typeof en = {
   empty:
     'Ainda não há nada aqui. Esta página se atualiza sozinha: volte mais tarde.',
   colophon: 'Frasario, um caderno de citações',
-  kinds: {
-    phrase: 'Frase',
-    paragraph: 'Parágrafo',
-    dialogue: 'Diálogo',
-    idea: 'Ideia',
-    vocabulary: 'Vocabulário',
-    verse: 'Verso',
-  },
-  roles: {
-    protagonist: 'Protagonista',
-    antagonist: 'Antagonista',
-    secondary: 'Secundário',
-    mentioned: 'Mencionado',
-    other: 'Outro',
-  },
+  ...NAMES.pt,
   notices: {
     notFound: {
       title: 'Página não encontrada',

@@ -1,3 +1,5 @@
+import { NAMES } from '../../../contract/names';
+
 export const common = {
   shareAsLink: 'Share as link',
   exportQuotes: 'Export quotes',
@@ -54,21 +56,7 @@ export const common = {
     search: 'Search',
     settings: 'Settings',
   },
-  kinds: {
-    phrase: 'Phrase',
-    paragraph: 'Paragraph',
-    dialogue: 'Dialogue',
-    idea: 'Idea',
-    vocabulary: 'Vocabulary',
-    verse: 'Verse',
-  },
-  roles: {
-    protagonist: 'Protagonist',
-    antagonist: 'Antagonist',
-    secondary: 'Secondary',
-    mentioned: 'Mentioned',
-    other: 'Other',
-  },
+  ...NAMES.en,
   unsaved: {
     title: 'Discard your changes?',
     message: 'What you changed here has not been saved.',

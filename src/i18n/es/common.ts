@@ -1,3 +1,5 @@
+import { NAMES } from '../../../contract/names';
+
 export const common = {
   shareAsLink: 'Compartir por enlace',
   exportQuotes: 'Exportar citas',
@@ -55,21 +57,7 @@ export const common = {
     search: 'Buscar',
     settings: 'Ajustes',
   },
-  kinds: {
-    phrase: 'Frase',
-    paragraph: 'Párrafo',
-    dialogue: 'Diálogo',
-    idea: 'Idea',
-    vocabulary: 'Vocabulario',
-    verse: 'Verso',
-  },
-  roles: {
-    protagonist: 'Protagonista',
-    antagonist: 'Antagonista',
-    secondary: 'Secundario',
-    mentioned: 'Mencionado',
-    other: 'Otro',
-  },
+  ...NAMES.es,
   unsaved: {
     title: '¿Descartar los cambios?',
     message: 'Lo que cambiaste aquí no se ha guardado.',

@@ -1,3 +1,5 @@
+import { NAMES } from '../../../contract/names';
+
 export const common = {
   shareAsLink: 'Compartilhar por link',
   exportQuotes: 'Exportar citações',
@@ -54,21 +56,7 @@ export const common = {
     search: 'Buscar',
     settings: 'Ajustes',
   },
-  kinds: {
-    phrase: 'Frase',
-    paragraph: 'Parágrafo',
-    dialogue: 'Diálogo',
-    idea: 'Ideia',
-    vocabulary: 'Vocabulário',
-    verse: 'Verso',
-  },
-  roles: {
-    protagonist: 'Protagonista',
-    antagonist: 'Antagonista',
-    secondary: 'Secundário',
-    mentioned: 'Mencionado',
-    other: 'Outro',
-  },
+  ...NAMES.pt,
   unsaved: {
     title: 'Descartar as alterações?',
     message: 'O que você alterou aqui não foi salvo.',
