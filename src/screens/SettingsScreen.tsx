@@ -12,6 +12,7 @@ import { AddQuoteButton } from '../components/quote/AddQuoteButton';
 import { ReminderSettings } from '../components/settings/ReminderSettings';
 import { useAppearanceRows } from '../components/settings/useAppearanceRows';
 import { useDataRows } from '../components/settings/useDataRows';
+import { useMissingCoversRow } from '../components/settings/useMissingCoversRow';
 
 const NOTEBOOK_PAGES = [
   {
@@ -52,7 +53,7 @@ export function SettingsScreen() {
         <ReminderSettings />
         <RowSection
           title={t('settings.sections.notebook')}
-          rows={notebookRows}
+          rows={[...notebookRows, ...useMissingCoversRow()]}
         />
         <RowSection title={t('settings.sections.data')} rows={useDataRows()} />
         <RowGroup>

@@ -84,3 +84,11 @@ test('a title with no covers says so, and takes a photo, scaled down', async () 
   );
   expect((await savedBook(app)).coverLocalPath).toMatch(/^covers\//);
 });
+
+test('missing covers can be found from Settings', async () => {
+  const app = await openApp({ books: [aBook({ author: 'Jane Austen' })] });
+  await app.tap('Settings', 'Find missing covers', 'Find covers');
+  await app.see('1 cover found');
+  await app.tap('Close');
+  await app.seeNo('Find missing covers');
+});

@@ -1,4 +1,5 @@
 export const covers = {
+  findMissing: 'Find missing covers',
   label: 'Cover',
   hint: 'Covers appear as you type the title.',
   searching: 'Looking for covers…',

@@ -1,4 +1,5 @@
 export const covers = {
+  findMissing: 'Buscar las portadas que faltan',
   label: 'Portada',
   hint: 'Las portadas aparecen al escribir el título.',
   searching: 'Buscando portadas…',

@@ -1,4 +1,5 @@
 export const covers = {
+  findMissing: 'Buscar as capas que faltam',
   label: 'Capa',
   hint: 'As capas aparecem enquanto você digita o título.',
   searching: 'Buscando capas…',
