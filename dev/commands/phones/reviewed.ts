@@ -27,12 +27,15 @@ export const REVIEWED: Record<string, string[]> = {
   axios: ['ReadableStream', 'WorkerGlobalScope', 'document', 'location'],
   buffer: ['SharedArrayBuffer'],
   'crc-32': ['define'],
+  lodash: ['define'],
+  moment: ['define'],
   papaparse: ['FileReaderSync', 'define'],
   'react-hook-form': ['FileList', 'HTMLFormElement', 'crypto.randomUUID'],
   'react-native-gesture-handler': ['document'],
   'react-native-get-random-values': ['RN$Bridgeless', 'expo'],
   uuid: ['crypto.randomUUID'],
   'whatwg-fetch': ['define'],
+  xdate: ['define'],
 
   // These define the global themselves, or name it in their code for browsers and Jest.
   '@react-navigation/native': ['REACT_NAVIGATION_DEVTOOLS'],
