@@ -29,8 +29,6 @@ import type { SaveOptions } from '../types/repository';
 import { runInSlices, type WorkOptions } from '../utils/work';
 import type { Store } from './store';
 
-export type Actions = ReturnType<typeof createActions>;
-
 /** Each rule as a call that saves its change, and resolves to a receipt that `undo` takes. */
 export function createActions(store: Store) {
   const action =

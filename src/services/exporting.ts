@@ -13,8 +13,6 @@ import type { WorkOptions } from '../utils/work';
 import type { Core } from './core';
 import { removeQuietly } from './storage/fileParts';
 
-export type Exporter = ReturnType<typeof createExporter>;
-
 const FOLDER = 'exports';
 const PART_LENGTH = 32 * 1024;
 

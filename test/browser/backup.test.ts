@@ -1,5 +1,5 @@
-/* global device */
 import { drawCover } from '../../dev/catalogue/drawCover';
+import { plantLink } from '../../dev/plantLink';
 import { aBook, aQuote, aTag } from '../support/rows';
 import { aFileOf, contentOf, publishLibrary, shared } from './support/files';
 import { openApp } from './support/reader';
@@ -195,4 +195,11 @@ test('a live link is named before a merge, a replace or a wipe, and comes back w
   await tap('Review links');
   await see('Book club');
   expect((await app.stored()).shareLinks).toMatchObject([{ status: 'draft' }]);
+});
+
+test('deleting all data names an unconfirmed link, whose page would stay online', async () => {
+  const app = await openApp();
+  await plantLink(app, { status: 'draft', unconfirmed: true });
+  await app.tap('Settings', 'Delete all data');
+  await app.see('its page will stay online: The Thursday evening book club');
 });

@@ -1,4 +1,3 @@
-/* global device */
 import { aBook, aQuote } from '../support/rows';
 import { aFileOf, contentOf, fixture, publishLibrary } from './support/files';
 import { openApp } from './support/reader';

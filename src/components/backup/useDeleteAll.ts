@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { usePrompts } from '../../hooks/usePrompts';
 import { useRun } from '../../hooks/useRun';
-import { linksTakenDown } from '../../notebook/links/restore';
+import { linksLeftOnline, linksTakenDown } from '../../notebook/links/restore';
+import { EMPTY_NOTEBOOK } from '../../notebook/notebook';
 import { showToast } from '../common';
 import { useLastBackup } from './useLastBackup';
-import { paragraphs, takeDownWarning } from './wording';
+import { leftOnlineWarning, paragraphs, takeDownWarning } from './wording';
 
 export function useDeleteAll() {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function useDeleteAll() {
       message: paragraphs(
         t('backup.deleteAll.message'),
         takeDownWarning(t, linksTakenDown(store.get())),
+        leftOnlineWarning(t, linksLeftOnline(store.get(), EMPTY_NOTEBOOK)),
         lastBackup ?? t('backup.deleteAll.noBackup'),
       ),
       confirmLabel: t('backup.deleteAll.action'),

@@ -8,13 +8,14 @@ import { usePrompts } from '../../hooks/usePrompts';
 import { useRun, type Job } from '../../hooks/useRun';
 import type { RestoreMode } from '../../notebook/backup/backup';
 import { isWorthKeeping } from '../../notebook/backup/restore';
+import { linksLeftOnline } from '../../notebook/links/restore';
 import type { RestorePlan } from '../../services/backup/plan';
 import type { ReplacedNotebook } from '../../services/backup/replacedNotebooks';
 import type { PickedFile } from '../../types/files';
 import { dotted } from '../../utils/dotted';
 import { BackupSheet } from './BackupSheet';
 import { RestoredDialog } from './RestoredDialog';
-import { paragraphs, takeDownWarning } from './wording';
+import { leftOnlineWarning, paragraphs, takeDownWarning } from './wording';
 
 /** Walks the reader through taking in a backup, or a notebook that one replaced. */
 export function useRestore() {
@@ -27,10 +28,11 @@ export function useRestore() {
   const present = usePresent();
   const run = useRun();
 
-  function confirmReplace({ before, linksTakenDown }: RestorePlan) {
+  function confirmReplace({ before, after, linksTakenDown }: RestorePlan) {
     const losses = paragraphs(
       isWorthKeeping(before) && t('backup.replace.kept'),
       takeDownWarning(t, linksTakenDown),
+      leftOnlineWarning(t, linksLeftOnline(before, after)),
     );
     return (
       !losses ||

@@ -10,5 +10,8 @@ export const namingLinks = (links: readonly ShareLink[]) => ({
 export const takeDownWarning = (t: TFunction, links: readonly ShareLink[]) =>
   links.length > 0 && t('backup.links.takenDown', namingLinks(links));
 
+export const leftOnlineWarning = (t: TFunction, links: readonly ShareLink[]) =>
+  links.length > 0 && t('backup.links.leftOnline', namingLinks(links));
+
 export const paragraphs = (...texts: (string | false | undefined)[]) =>
   texts.filter(Boolean).join('\n\n');

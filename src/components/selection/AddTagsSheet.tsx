@@ -1,6 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { problemUnlessBlank } from '../../notebook/fields';
 import { ActionButton, Sheet } from '../common';
 import { chosenTagNames, type TagFields } from '../editor/quoteFields';
@@ -16,10 +17,12 @@ export function AddTagsSheet({
     { tagNames: [], typedTag: '' },
     { typedTag: problemUnlessBlank('tagName') },
   );
+  const confirmDiscard = useConfirmDiscard();
   const save = submit(async fields => onChosen(chosenTagNames(fields)));
   return (
     <Sheet
       title={t('selection.addTags')}
+      confirmClose={form.formState.isDirty ? confirmDiscard : undefined}
       footer={<ActionButton label={t('common.save')} onPress={save} />}
     >
       <FormProvider {...form}>

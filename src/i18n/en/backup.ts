@@ -61,6 +61,10 @@ export const backup = {
       'This link will be taken down, and its page will stop opening: {{names}}.',
     takenDown_other:
       'These links will be taken down, and their pages will stop opening: {{names}}.',
+    leftOnline_one:
+      'This link came from a backup, and its page will stay online: {{names}}. If it is yours, delete it in Share links first.',
+    leftOnline_other:
+      'These links came from a backup, and their pages will stay online: {{names}}. If they are yours, delete them in Share links first.',
     waiting_one:
       '{{count, number}} link came with it. It publishes nothing until you confirm it in Share links.',
     waiting_other:

@@ -61,6 +61,10 @@ export const backup = {
       'Este enlace se retirará y su página dejará de abrirse: {{names}}.',
     takenDown_other:
       'Estos enlaces se retirarán y sus páginas dejarán de abrirse: {{names}}.',
+    leftOnline_one:
+      'Este enlace vino de una copia de seguridad y su página seguirá en línea: {{names}}. Si es tuyo, elimínalo antes en Enlaces compartidos.',
+    leftOnline_other:
+      'Estos enlaces vinieron de una copia de seguridad y sus páginas seguirán en línea: {{names}}. Si son tuyos, elimínalos antes en Enlaces compartidos.',
     waiting_one:
       'Incluye {{count, number}} enlace. No publicará nada hasta que lo confirmes en Enlaces compartidos.',
     waiting_other:

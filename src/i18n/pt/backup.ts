@@ -61,6 +61,10 @@ export const backup = {
       'Este link sairá do ar, e a página dele deixará de abrir: {{names}}.',
     takenDown_other:
       'Estes links sairão do ar, e as páginas deles deixarão de abrir: {{names}}.',
+    leftOnline_one:
+      'Este link veio de um backup, e a página dele vai continuar no ar: {{names}}. Se for seu, exclua-o antes em Links compartilhados.',
+    leftOnline_other:
+      'Estes links vieram de um backup, e as páginas deles vão continuar no ar: {{names}}. Se forem seus, exclua-os antes em Links compartilhados.',
     waiting_one:
       'Inclui {{count, number}} link. Ele não publica nada até você confirmá-lo em Links compartilhados.',
     waiting_other:

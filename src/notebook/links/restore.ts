@@ -21,6 +21,17 @@ export function linksTakenDown(
     .filter(link => hasOwnPage(link) && !kept.has(link.slug));
 }
 
+/** Links from a backup, never confirmed, that would go from this phone. Their pages may be someone else's, so they stay up. */
+export function linksLeftOnline(
+  before: Notebook,
+  after: Notebook,
+): ShareLink[] {
+  const kept = new Set(after.shareLinks.all().map(link => link.slug));
+  return before.shareLinks
+    .all()
+    .filter(link => link.unconfirmed && !kept.has(link.slug));
+}
+
 const deletesAfterReplace = (
   notebook: Notebook,
   incoming?: readonly BackupLink[],

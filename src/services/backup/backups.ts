@@ -15,8 +15,6 @@ import {
 } from './replacedNotebooks';
 import { backupSource, replacedSource } from './sources';
 
-export type Backups = ReturnType<typeof createBackups>;
-
 export function createBackups(
   core: Core<'documents' | 'caches' | 'keyValues' | 'clock' | 'shareSheet'>,
 ) {

@@ -1,4 +1,3 @@
-/* global device */
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { publishAndOpen, reloaded, startLink } from './links';
