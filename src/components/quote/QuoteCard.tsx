@@ -17,6 +17,8 @@ import { KindBadge } from './Kinds';
 
 interface QuoteCardProps extends PropsWithChildren {
   quote: Quote;
+  /** What the children say, for a screen reader. */
+  words?: string;
   /** For lists that are about one book. */
   withoutBook?: boolean;
   /** Undefined unless quotes are being selected. */
@@ -33,7 +35,7 @@ export const QuoteCard = memo((props: QuoteCardProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const book = useBook(withoutBook ? undefined : quote.bookId);
-  const preview = excerpt(quote.text, PREVIEW_LENGTH);
+  const preview = props.words ?? excerpt(quote.text, PREVIEW_LENGTH);
   const source = dotted(
     book?.title,
     quote.page && t('common.page', { page: quote.page }),
@@ -44,11 +46,7 @@ export const QuoteCard = memo((props: QuoteCardProps) => {
     <TouchablePanel
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={selected}
-      label={
-        children
-          ? null
-          : spoken(preview, t(`common.kinds.${quote.kind}`), source)
-      }
+      label={spoken(preview, t(`common.kinds.${quote.kind}`), source)}
       onPress={
         selecting
           ? toggle

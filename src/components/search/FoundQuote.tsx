@@ -1,6 +1,7 @@
 import { memo, useMemo } from 'react';
 import { snippetOf, type Snippet } from '../../notebook/search/marks';
 import type { Id, Quote } from '../../types/model';
+import { spoken } from '../../utils/dotted';
 import { excerpt, wellFormed } from '../../utils/excerpt';
 import { AppText, Glyph, Inline } from '../common';
 import { QuoteCard } from '../quote/QuoteCard';
@@ -38,12 +39,16 @@ export const FoundQuote = memo(({ typed, ...card }: FoundQuoteProps) => {
     () => shortSnippet(comment, typed),
     [comment, typed],
   );
+  const showsComment = inComment.marks.length > 0;
   return (
-    <QuoteCard {...card}>
+    <QuoteCard
+      words={spoken(inText.text, showsComment && inComment.text)}
+      {...card}
+    >
       <AppText variant="quoteSmall">
         <Marked {...inText} />
       </AppText>
-      {inComment.marks.length > 0 && (
+      {showsComment && (
         <Inline gap="sm">
           <Glyph name="comment-text-outline" size={16} />
           <AppText variant="small" tone="muted">
