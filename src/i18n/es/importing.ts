@@ -21,13 +21,13 @@ export const importing = {
       'Llama a las columnas Cita, Libro, Autor, Página, Etiquetas o Comentario y guárdala como «CSV UTF-8».',
   },
   lostToLimit_one:
-    'El límite de recortes de la editorial te costó {{count, number}} subrayado.',
+    'El límite de recortes de la editorial dejó fuera {{count, number}} subrayado.',
   lostToLimit_other:
-    'El límite de recortes de la editorial te costó {{count, number}} subrayados.',
+    'El límite de recortes de la editorial dejó fuera {{count, number}} subrayados.',
   skipped: {
     bookmark: 'Es un marcador, no una cita',
     empty: 'No tiene texto, como al subrayar una imagen',
-    clippingLimit: 'Retenido por el límite de recortes de la editorial',
+    clippingLimit: 'Bloqueado por el límite de recortes de la editorial',
     leftover: 'Ya forma parte de otro subrayado del mismo pasaje',
     noteDraft: 'Es un borrador anterior de una nota',
     heading: 'Es el título de un capítulo, no una cita',
@@ -57,7 +57,7 @@ export const importing = {
   },
   errors: {
     tooLarge:
-      'Este archivo pesa más de {{max, number}} MB. Divídelo e importa cada parte.',
+      'Este archivo ocupa más de {{max, number}} MB. Divídelo e importa cada parte.',
     unreadable:
       'No se pudo abrir este archivo. Guárdalo en tu teléfono y vuelve a elegirlo.',
     encoding:

@@ -25,7 +25,7 @@ export const importing = {
   skipped: {
     bookmark: 'É um marcador, não uma citação',
     empty: 'Não tem texto, como ao destacar uma imagem',
-    clippingLimit: 'Retido pelo limite de recortes da editora',
+    clippingLimit: 'Bloqueado pelo limite de recortes da editora',
     leftover: 'Já faz parte de outro destaque do mesmo trecho',
     noteDraft: 'É um rascunho anterior de uma nota',
     heading: 'É o título de um capítulo, não uma citação',
