@@ -18,9 +18,8 @@ test('acceptance 3, cover lookup: up to five covers, and a pick fills the synops
   await typeNewBook(app, 'Dune');
   await app.tap(/^Cover 1:/);
   expect(await app.control(/^Cover \d/).count()).toBe(5);
-  await eventually(
-    async () => expect(await app.field('Synopsis').inputValue()).not.toBe(''),
-    15000,
+  await eventually(async () =>
+    expect(await app.field('Synopsis').inputValue()).not.toBe(''),
   );
   expect(await savedBook(app)).toMatchObject({
     author: 'Frank Herbert',
@@ -77,10 +76,8 @@ test('a title with no covers says so, and takes a photo, scaled down', async () 
     buffer,
   });
   const photo = app.page.locator('#phone img');
-  await eventually(
-    async () =>
-      expect(await photo.evaluate(image => image.naturalHeight)).toBe(900),
-    15000,
+  await eventually(async () =>
+    expect(await photo.evaluate(image => image.naturalHeight)).toBe(900),
   );
   expect((await savedBook(app)).coverLocalPath).toMatch(/^covers\//);
 });

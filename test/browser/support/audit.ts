@@ -7,6 +7,13 @@ const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch']
   .concat('input', 'textarea')
   .join();
 
+const CONDITIONS = [
+  { theme: 'dark', language: 'en', width: 390, height: 844 },
+  { theme: 'light', language: 'es', width: 320, height: 640 },
+  { theme: 'dark', language: 'pt', width: 430, height: 932 },
+  { theme: 'light', language: 'en', width: 390, height: 844 },
+];
+
 async function violations(page) {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.evaluate(axe.source);
@@ -32,7 +39,7 @@ const smallTargets = page =>
     );
 
 /** Checks every stop of a tour with axe-core, and every request that the app made on the way. */
-export async function auditTour(tour, conditions) {
+async function auditTour(tour, conditions) {
   const problems = [];
   const { errors, requests } = await takeTour(
     theBrowser(),
@@ -53,4 +60,22 @@ export async function auditTour(tour, conditions) {
     // The page and its assets stand for the installed app.
     .filter(path => !/^\/(assets\/|\?|$)/.test(path));
   return { problems: [...problems, ...errors], calls };
+}
+
+export function testTours(tours) {
+  Object.entries(tours).forEach(([name, tour], index) => {
+    test(`the ${name} tour is accessible, and sends only cover lookups${
+      tour.publishes ? ' and its link' : ''
+    }`, async () => {
+      const { problems, calls } = await auditTour(
+        tour,
+        CONDITIONS[index % CONDITIONS.length],
+      );
+      const allowed = tour.publishes
+        ? /^\/(catalogue|shares)\//
+        : /^\/catalogue\//;
+      expect(problems).toEqual([]);
+      expect(calls.filter(path => !allowed.test(path))).toEqual([]);
+    });
+  });
 }

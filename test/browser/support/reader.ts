@@ -1,7 +1,10 @@
+import waitForExpect from 'wait-for-expect';
 import { launchChromium } from '../../../dev/chromium';
 import { openPhone } from '../../../dev/phone';
 
-export { default as eventually } from 'wait-for-expect';
+const PATIENCE_MS = 20000;
+
+export const eventually = check => waitForExpect(check, PATIENCE_MS);
 
 let browser;
 let phones = [];
@@ -29,7 +32,7 @@ export async function openApp(notebook?, { query = '', ...options } = {}) {
   });
   const { page } = phone;
   phones.push(phone);
-  page.setDefaultTimeout(20000);
+  page.setDefaultTimeout(PATIENCE_MS);
   if (notebook) {
     await page.evaluate(
       rows => (rows === 'sample' ? device.loadSample() : device.load(rows)),
