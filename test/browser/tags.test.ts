@@ -64,7 +64,6 @@ test('a merge that would widen a live link asks first', async () => {
   await app.control('hope, 2 quotes').waitFor();
   await eventually(
     async () => expect(await reloaded(tab)).toContain('For me alone'),
-    20000,
     250,
   );
 });

@@ -59,9 +59,5 @@ export async function publishLibrary(app) {
   const tab = await publishAndOpen(app);
   await app.tap('Back');
   return words =>
-    eventually(
-      async () => expect(await reloaded(tab)).toContain(words),
-      20000,
-      300,
-    );
+    eventually(async () => expect(await reloaded(tab)).toContain(words), 300);
 }
