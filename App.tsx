@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './src/components/common';
+import { DoubleTapGuard } from './src/components/common/DoubleTapGuard';
 import { OverlayProvider } from './src/context/OverlayContext';
 import { PlatformProvider } from './src/context/PlatformContext';
 import { ServicesProvider } from './src/context/ServicesContext';
@@ -25,6 +26,7 @@ export function App({ platform }: { platform: Platform }) {
                   </OverlayProvider>
                   <ToastHost />
                 </ServicesProvider>
+                <DoubleTapGuard />
               </ThemeProvider>
             </SettingsProvider>
           </PlatformProvider>

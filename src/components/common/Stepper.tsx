@@ -25,6 +25,7 @@ export function Stepper({
   return (
     <Inline>
       <IconButton
+        repeats
         icon="chevron-left"
         label={labels.previous}
         disabled={index === 0}
@@ -34,6 +35,7 @@ export function Stepper({
         {title}
       </LiveText>
       <IconButton
+        repeats
         icon="chevron-right"
         label={labels.next}
         disabled={index === count - 1}

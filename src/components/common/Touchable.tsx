@@ -6,11 +6,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/theme';
+import { guardSpot } from './DoubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** Holds all the control's visible words, in their order. Null lets those words name it. */
   label: string | null;
   style?: StyleProp<ViewStyle>;
+  /** For a button that is meant to be tapped again and again. */
+  repeats?: boolean;
 }
 
 /** The base of every control: a role, a label, a thumb-sized target and a pressed look. */
@@ -18,6 +21,8 @@ export function Touchable({
   label,
   role = 'button',
   style,
+  repeats,
+  onPress,
   ...props
 }: TouchableProps) {
   return (
@@ -30,6 +35,12 @@ export function Touchable({
         pressed && styles.pressed,
         props.disabled && styles.disabled,
       ]}
+      onPress={event => {
+        if (!repeats && (role === 'button' || role === 'radio')) {
+          guardSpot(event);
+        }
+        onPress?.(event);
+      }}
       {...props}
     />
   );

@@ -58,6 +58,7 @@ export function DailyOrShuffled({ dailyId }: { dailyId?: Id }) {
         )}
         <ActionButton
           look="soft"
+          repeats
           icon="shuffle-variant"
           label={t('home.shuffle')}
           style={styles.shuffle}
