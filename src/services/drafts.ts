@@ -11,6 +11,9 @@ export function createDrafts({
   store,
 }: Core<'keyValues'>) {
   const enqueue = createQueue();
+  const openEditors = new Set<{ current: Id }>();
+  const isLeft = ({ id }: QuoteDraft) =>
+    !Array.from(openEditors).some(editor => editor.current === id);
 
   async function read(): Promise<QuoteDraft[]> {
     const drafts: QuoteDraft[] = JSON.parse(
@@ -34,8 +37,19 @@ export function createDrafts({
     }).catch(() => {});
 
   return {
-    /** The latest first. */
-    list: () => enqueue(read).catch(() => []),
+    /** Those that no open editor is working on, the latest first. */
+    list: () =>
+      enqueue(read).then(
+        all => all.filter(isLeft),
+        () => [],
+      ),
+    /** Until it is released, no other editor takes up this one's draft and saves over its quote. */
+    hold(quoteId: { current: Id }) {
+      openEditors.add(quoteId);
+      return () => {
+        openEditors.delete(quoteId);
+      };
+    },
     keep: (draft: QuoteDraft) => replace(draft.id, [draft]),
     drop: (id: Id) => replace(id, []),
   };

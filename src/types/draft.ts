@@ -17,5 +17,6 @@ export interface QuoteFields {
 export interface QuoteDraft {
   id: Id;
   isNew: boolean;
-  fields: QuoteFields;
+  /** For an edit, only those that the reader changed, since the quote may change in other ways meanwhile. */
+  fields: Partial<QuoteFields>;
 }

@@ -103,10 +103,17 @@ test('pasted text is tidied in one tap, which can be undone', async () => {
     'The mass of men lead lives of quiet desperation. What is called resignation is confirmed desperation.',
   );
   expect(await app.field('Page').inputValue()).toBe('8');
-  await app.tap('Undo tidying', 'Book: Choose a book');
-  await app.see('Your shelf is empty');
-  await app.tap('Close');
+  await app.tap('Undo tidying');
+  await app.control('Book: Choose a book').waitFor();
   expect(await typed(app)).toBe(pasted);
+  await app.tap('Cancel', 'Discard', 'Library');
+  await app.see('Your shelf is empty');
+  await app.tap('Add quote');
+  await app.fill('Quote', pasted);
+  await app.tap('Tidy text');
+  await app.control('Book: Walden').waitFor();
+  await app.tap('Save', /^Walden/);
+  await app.see('1 quote');
 });
 
 test('text that is too long, or meets a full disk, stays in the field with a message', async () => {

@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TYPE } from '../../constants/theme';
@@ -21,12 +21,19 @@ export function WordsField({ autoFocus }: { autoFocus: boolean }) {
   const cursor = useRef(Infinity);
   const refused = failure === 'permissionRefused';
 
+  const { isSubmitting } = useFormState({ control: form.control });
+  useEffect(() => {
+    if (isSubmitting) {
+      abandon();
+    }
+  }, [isSubmitting, abandon]);
+
   function dictate() {
     const typed = form.getValues('text');
     const position = Math.min(cursor.current, typed.length);
     let text = typed;
     start(spoken => {
-      // The reader has typed or saved meanwhile, and this transcript would wipe that.
+      // The reader has typed meanwhile, and this transcript would wipe that.
       if (form.getValues('text') !== text) {
         return abandon();
       }

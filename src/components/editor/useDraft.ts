@@ -7,9 +7,19 @@ import type { QuoteFields } from '../../types/draft';
 import type { Id } from '../../types/model';
 import { showToast } from '../common';
 
+const changedFrom = (initial: QuoteFields, fields: QuoteFields) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) =>
+        JSON.stringify(value) !==
+        JSON.stringify(initial[name as keyof QuoteFields]),
+    ),
+  );
+
 /** Keeps the form as a draft while it differs from what it opened with, and takes up one that was left. */
 export function useDraft(
   form: UseFormReturn<QuoteFields>,
+  initial: QuoteFields,
   editedId: Id | undefined,
 ) {
   const { t } = useTranslation();
@@ -18,19 +28,24 @@ export function useDraft(
   const { isDirty } = form.formState;
   const id = useRef(editedId ?? uuid());
   const touched = useRef(false);
+  const isNew = !editedId;
 
   useEffect(() => {
     drafts.list().then(all => {
       const left = all.find(draft =>
-        editedId ? draft.id === editedId : draft.isNew,
+        isNew ? draft.isNew : draft.id === id.current,
       );
       if (left && !touched.current) {
         id.current = left.id;
-        reset(left.fields, { keepDefaultValues: true, keepFieldsRef: true });
+        reset(
+          { ...initial, ...left.fields },
+          { keepDefaultValues: true, keepFieldsRef: true },
+        );
         showToast(t('editor.draftRestored'), { tone: 'link' });
       }
     });
-  }, [drafts, editedId, reset, t]);
+    return isNew ? drafts.hold(id) : undefined;
+  }, [drafts, initial, isNew, reset, t]);
 
   useEffect(() => {
     if (!isDirty) {
@@ -41,10 +56,14 @@ export function useDraft(
     }
     touched.current = true;
     const keep = () =>
-      drafts.keep({ id: id.current, isNew: !editedId, fields: getValues() });
+      drafts.keep({
+        id: id.current,
+        isNew,
+        fields: isNew ? getValues() : changedFrom(initial, getValues()),
+      });
     keep();
     return subscribe({ formState: { values: true }, callback: keep });
-  }, [drafts, editedId, getValues, isDirty, subscribe]);
+  }, [drafts, getValues, initial, isDirty, isNew, subscribe]);
 
   return {
     quoteId: () => id.current,

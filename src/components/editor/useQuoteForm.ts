@@ -33,7 +33,7 @@ export function useQuoteForm({ quoteId, bookId }: StackRoutes['QuoteEditor']) {
     typedTag: problemUnlessBlank('tagName'),
     typedCharacter: problemUnlessBlank('characterName'),
   });
-  const draft = useDraft(form, quoteId);
+  const draft = useDraft(form, initial, quoteId);
   const leave = useLeaveGuard(form.formState.isDirty, draft.drop);
   const enterCharacter = useTypedCharacter(form);
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { useServices } from '../../context/ServicesContext';
@@ -13,8 +13,6 @@ import { useChangeBook } from './useChangeBook';
 interface Tidying {
   result: string;
   before: Partial<QuoteFields>;
-  /** The saving of the book that the citation named, if it was new. */
-  newBook?: Receipt;
 }
 
 /** `tidy` is there while it would change something, and `undo` until the tidied text is edited. */
@@ -31,39 +29,39 @@ export function useTidy() {
     [typed],
   );
   const [last, setLast] = useState<Tidying>();
+  const [addedBooks] = useState<Receipt[]>([]);
+
+  // A book that a citation added goes with the editor. Undo spares it if a saved quote needs it.
+  useEffect(
+    () => () =>
+      addedBooks.forEach(added => actions.undo(added).catch(() => {})),
+    [actions, addedBooks],
+  );
 
   async function moveToCitedBook(title: string, author?: string) {
     const known = findMatchingBook(store.get(), { title, author });
     const id = known?.id ?? uuid();
-    const moved = await changeBook(id);
-    return moved && !known
-      ? run(() => actions.saveBook({ id, title, author }))
-      : undefined;
+    if ((await changeBook(id)) && !known) {
+      await run(async () =>
+        addedBooks.push(await actions.saveBook({ id, title, author })),
+      );
+    }
   }
 
   async function tidy() {
     const { text, page, bookId, characterIds } = form.getValues();
     const cited = tidyPastedText(text);
     setFields(form, { text: cited.text, page: cited.page ?? page });
-    const newBook = cited.title
-      ? await moveToCitedBook(cited.title, cited.author)
-      : undefined;
+    if (cited.title) {
+      await moveToCitedBook(cited.title, cited.author);
+    }
     setLast({
       result: cited.text,
       before: { text, page, bookId, characterIds },
-      newBook,
     });
   }
 
-  function undo({ before, newBook }: Tidying) {
-    setFields(form, before);
-    setLast(undefined);
-    if (newBook) {
-      run(() => actions.undo(newBook));
-    }
-  }
-
   return last?.result === typed
-    ? { undo: () => undo(last) }
+    ? { undo: () => setFields(form, last.before) }
     : { tidy: isUntidy ? tidy : undefined };
 }

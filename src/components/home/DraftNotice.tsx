@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
+import { useQuote } from '../../hooks/useNotebook';
 import type { QuoteDraft } from '../../types/draft';
 import { excerpt } from '../../utils/excerpt';
 import { Notice } from '../common';
@@ -12,6 +13,7 @@ export function DraftNotice() {
   const navigation = useNavigation();
   const { drafts } = useServices();
   const [draft, setDraft] = useState<QuoteDraft>();
+  const saved = useQuote(draft?.id);
   useFocusEffect(
     useCallback(() => {
       drafts.list().then(([latest]) => setDraft(latest));
@@ -21,7 +23,9 @@ export function DraftNotice() {
     draft && (
       <Notice
         icon="pencil-outline"
-        text={t('home.draft', { text: excerpt(draft.fields.text || '…', 60) })}
+        text={t('home.draft', {
+          text: excerpt(draft.fields.text || saved?.text || '…', 60),
+        })}
         action={{
           label: t('home.continueDraft'),
           onPress: () =>
