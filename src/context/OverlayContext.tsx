@@ -28,7 +28,10 @@ const [PresentContext, usePresent] =
 const [LayerContext, useLayer] =
   createRequiredContext<Layer>('OverlayProvider');
 
-export { useLayer, usePresent };
+const [CoveredContext, useHasOverlay] =
+  createRequiredContext<boolean>('OverlayProvider');
+
+export { useHasOverlay, useLayer, usePresent };
 
 /**
  * Overlays are plain views above the app. iOS shows one native modal at a time,
@@ -70,7 +73,7 @@ export function OverlayProvider({ children }: PropsWithChildren) {
   return (
     <PresentContext value={present}>
       <Shield raised={!!top} style={styles.app}>
-        {children}
+        <CoveredContext value={!!top}>{children}</CoveredContext>
       </Shield>
       {layers.map(layer => (
         <Shield

@@ -2,40 +2,34 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
 import { useDamageReport } from '../components/startup/useDamageReport';
-import { useServices } from '../context/ServicesContext';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
-import type { ScreenProps, TabRoutes } from '../types/routes';
+import type { TabRoutes } from '../types/routes';
+import { ReminderTaps } from './ReminderTaps';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
-  const { reminders } = useServices();
-  useEffect(
-    () =>
-      reminders.onOpenQuote(quoteId =>
-        navigation.navigate('Quote', { quoteId }),
-      ),
-    [reminders, navigation],
-  );
+export function Tabs() {
   useDamageReport();
   return (
-    <Navigator
-      tabBar={tabBar}
-      screenLayout={screenLayout}
-      screenOptions={{ headerShown: false }}
-    >
-      <Screen name="Home" component={HomeScreen} />
-      <Screen name="Library" component={LibraryScreen} />
-      <Screen name="Search" component={SearchScreen} />
-      <Screen name="Settings" component={SettingsScreen} />
-    </Navigator>
+    <>
+      <Navigator
+        tabBar={tabBar}
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false }}
+      >
+        <Screen name="Home" component={HomeScreen} />
+        <Screen name="Library" component={LibraryScreen} />
+        <Screen name="Search" component={SearchScreen} />
+        <Screen name="Settings" component={SettingsScreen} />
+      </Navigator>
+      <ReminderTaps />
+    </>
   );
 }
