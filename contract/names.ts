@@ -59,3 +59,7 @@ export const NAMES: Record<Language, Names> = {
     },
   },
 };
+
+/** Only such a page is shown after "p."; one typed as "p. 12" or "ch. 3" is shown as it is. */
+export const isBarePage = (page: string) =>
+  /^(\d[\d\s,–-]*|[ivxlc]+)$/i.test(page);

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookSummary } from '../components/book/BookSummary';
 import { useBookMenu } from '../components/book/useBookMenu';
@@ -42,6 +42,8 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>) {
     [byPage, order],
   );
   const selection = useSelection();
+  // An Undo can take selected quotes out of this book.
+  useEffect(selection.stop, [selection.stop, quotes]);
   const openMenu = useBookMenu();
   if (bookId && !book) {
     return <Gone title={t('books.title')} />;

@@ -13,7 +13,7 @@ import {
 } from '../components/common';
 import { useSetting } from '../context/SettingsContext';
 import { useAskName } from '../hooks/useAskName';
-import { useActions, useBook, useNotebook } from '../hooks/useNotebook';
+import { useActions, useNotebook } from '../hooks/useNotebook';
 import { inCastOrder } from '../notebook/cast';
 import { booksOfSeries } from '../notebook/lookups';
 import { castOfSeries, inSeriesOrder } from '../notebook/series';
@@ -24,7 +24,7 @@ import { dotted } from '../utils/dotted';
 export function SeriesScreen({ route, navigation }: ScreenProps<'Series'>) {
   const { t } = useTranslation();
   const language = useSetting('language');
-  const name = useBook(route.params.bookId)?.seriesName;
+  const { name } = route.params;
   const books = useNotebook(notebook => booksOfSeries(notebook, name));
   const cast = useNotebook(notebook => castOfSeries(notebook, name));
   const { renameSeries } = useActions();
@@ -38,7 +38,7 @@ export function SeriesScreen({ route, navigation }: ScreenProps<'Series'>) {
     ],
     [books, cast, language, t],
   );
-  if (!name) {
+  if (books.length === 0) {
     return <Gone title={t('books.fields.seriesName')} />;
   }
 
@@ -48,7 +48,10 @@ export function SeriesScreen({ route, navigation }: ScreenProps<'Series'>) {
       label: t('books.fields.seriesName'),
       field: 'seriesName',
       initial: name,
-      onSave: to => renameSeries({ from: name, to }),
+      onSave: to =>
+        renameSeries({ from: name, to }).then(() =>
+          navigation.setParams({ name: to.trim() }),
+        ),
     });
 
   function renderRow(row: string | Book | Character) {

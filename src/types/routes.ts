@@ -18,8 +18,7 @@ export type StackRoutes = {
   /** With no id, the quotes that have no book. */
   Book: { bookId?: Id };
   BookEditor: { bookId?: Id };
-  /** A series is known by any one of its books, so that it can be renamed. */
-  Series: { bookId: Id };
+  Series: { name: string };
   Character: { characterId: Id };
   CharacterEditor: { characterId?: Id; bookId?: Id };
   List: { listId: Id };

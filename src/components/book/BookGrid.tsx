@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
+import { useBackToTop } from '../../hooks/useBackToTop';
 import type { Book } from '../../types/model';
 import { AppText, LongList, Touchable } from '../common';
 import { BookCover } from './BookCover';
@@ -10,11 +11,13 @@ const NARROWEST_TILE = 84;
 
 interface BookGridProps {
   books: readonly Book[];
+  /** What the books are filtered by. */
+  typed: string;
   header?: ReactElement;
   empty: ReactElement;
 }
 
-export function BookGrid({ books, header, empty }: BookGridProps) {
+export function BookGrid({ books, typed, header, empty }: BookGridProps) {
   const screen = useWindowDimensions();
   const [width, setWidth] = useState(screen.width);
   const room = width - SPACE.md;
@@ -30,6 +33,7 @@ export function BookGrid({ books, header, empty }: BookGridProps) {
       }
     >
       <LongList
+        ref={useBackToTop<Book>(typed)}
         data={books}
         numColumns={columns}
         keyExtractor={book => book.id}

@@ -5,7 +5,10 @@ import type { Book } from '../../types/model';
 import { dotted } from '../../utils/dotted';
 import { AppText, Badge, Chip, Chips, Inline, Panel, Stack } from '../common';
 import { BookCover } from './BookCover';
+import { Passage } from './Passage';
 import { Stars } from './Stars';
+
+const LONG_TITLE = 60;
 
 export function BookHeading({ book }: { book: Book }) {
   const { t } = useTranslation();
@@ -19,12 +22,16 @@ export function BookHeading({ book }: { book: Book }) {
         <BookCover book={book} width={88} />
         <Stack fill gap="xs">
           <AppText
-            variant="bookTitle"
+            variant={book.title.length > LONG_TITLE ? 'strong' : 'bookTitle'}
             maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
           >
             {book.title}
           </AppText>
-          {!!book.author && <AppText tone="muted">{book.author}</AppText>}
+          {!!book.author && (
+            <AppText tone="muted" numberOfLines={3}>
+              {book.author}
+            </AppText>
+          )}
           {!!book.rating && <Stars rating={book.rating} />}
           <Inline gap="xs" wrap>
             {!!book.genre && <Badge text={book.genre} tone="link" />}
@@ -38,10 +45,14 @@ export function BookHeading({ book }: { book: Book }) {
             icon="bookshelf"
             endIcon="chevron-right"
             text={dotted(book.seriesName, volume)}
-            onPress={() => navigation.navigate('Series', { bookId: book.id })}
+            onPress={() =>
+              navigation.navigate('Series', { name: book.seriesName! })
+            }
           />
         </Chips>
       )}
+      <Passage title={t('books.fields.review')} text={book.review} />
+      <Passage title={t('books.fields.synopsis')} text={book.synopsis} />
     </Panel>
   );
 }

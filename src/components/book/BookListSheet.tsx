@@ -2,15 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShelf } from '../../hooks/useShelf';
 import type { Book, Id } from '../../types/model';
-import {
-  AppText,
-  ChoiceRow,
-  LongList,
-  Pinned,
-  RowGroup,
-  SearchField,
-  Sheet,
-} from '../common';
+import { ChoiceRow, RowGroup, Sheet } from '../common';
+import { FilteredList } from '../common/FilteredList';
 import { bookRowProps } from './BookRow';
 
 interface BookListSheetProps {
@@ -37,23 +30,16 @@ export function BookListSheet({
   const books = useShelf('title', typed);
   return (
     <Sheet tall title={title} footer={footer}>
-      <Pinned>
-        <SearchField
-          label={t('library.filter')}
-          value={typed}
-          onChangeText={setTyped}
-        />
-      </Pinned>
-      <LongList
+      <FilteredList
+        label={t('library.filter')}
+        typed={typed}
+        onType={setTyped}
         data={books}
-        keyExtractor={book => book.id}
         ListHeaderComponent={renderHeader?.(typed)}
-        ListEmptyComponent={
-          <AppText tone="muted" centered>
-            {typed
-              ? t('library.noMatch.title', { text: typed })
-              : t('library.empty.title')}
-          </AppText>
+        emptyText={
+          typed
+            ? t('library.noMatch.title', { text: typed })
+            : t('library.empty.title')
         }
         renderItem={({ item }) => (
           <RowGroup>

@@ -6,6 +6,7 @@ import { BookCover } from './BookCover';
 export const bookRowProps = (book: Book) => ({
   title: book.title,
   subtitle: book.author,
+  lines: 3,
   leading: <BookCover book={book} width={36} />,
 });
 

@@ -98,6 +98,7 @@ export function BookShelf() {
       )}
       <BookGrid
         key={order}
+        typed={typed}
         books={books}
         empty={empty}
         header={looseQuotes > 0 && !typed ? withNoBook : undefined}

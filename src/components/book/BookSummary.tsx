@@ -12,7 +12,6 @@ import { CharacterChips } from '../character/CharacterChips';
 import { Chip, Chips, Section, Stack } from '../common';
 import { AddToListSheet } from '../list/AddToListSheet';
 import { BookHeading } from './BookHeading';
-import { Passage } from './Passage';
 
 /** All of a book's page that stands above its quotes. */
 export const BookSummary = memo(({ book }: { book: Book }) => {
@@ -28,8 +27,6 @@ export const BookSummary = memo(({ book }: { book: Book }) => {
   return (
     <Stack gap="md">
       <BookHeading book={book} />
-      <Passage title={t('books.fields.review')} text={book.review} />
-      <Passage title={t('books.fields.synopsis')} text={book.synopsis} />
       <CharacterChips characters={characters}>
         <Chip
           icon="plus"

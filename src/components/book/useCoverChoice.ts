@@ -5,9 +5,14 @@ import { setFields } from '../../hooks/useCheckedForm';
 import { useRun } from '../../hooks/useRun';
 import type { CoverCandidate } from '../../types/covers';
 import { DiskFullError } from '../../types/files';
+import { fold } from '../../utils/fold';
 import { Refusal } from '../../utils/refusal';
 import type { BookFields } from './bookFields';
 import { useCoverLookup } from './useCoverLookup';
+
+const isStartOf = (typed: string, whole: string) =>
+  typed.trim().length < whole.length &&
+  fold(whole).startsWith(fold(typed.trim()));
 
 export type CoverChoice = ReturnType<typeof useCoverChoice>;
 
@@ -28,7 +33,10 @@ export function useCoverChoice(
   const fetching = useRef<{ stopper: AbortController; done: Promise<void> }>(
     undefined,
   );
-  const filled = useRef({ author: '', synopsis: '' });
+  const filled = useRef({
+    author: '',
+    synopsis: form.getValues('externalId') && form.getValues('synopsis'),
+  });
 
   function setCover(coverLocalPath = '', coverUrl = '') {
     fetching.current?.stopper.abort();
@@ -49,7 +57,10 @@ export function useCoverChoice(
     setFields(form, {
       externalId: candidate.externalId,
       ...(!isOwn('author') && { author }),
-      ...((synopsis !== '' || !isOwn('synopsis')) && { synopsis }),
+      ...(!isOwn('synopsis') && { synopsis }),
+      ...(isStartOf(form.getValues('title'), candidate.title) && {
+        title: candidate.title,
+      }),
     });
     filled.current = { author, synopsis };
     setFetchingId(undefined);

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
+import { useOnline } from '../../hooks/useOnline';
 import {
   COVER_SEARCH_DELAY_MS,
   isSearchableTitle,
@@ -12,6 +13,8 @@ type Lookup = CoverSearch | { status: 'idle' | 'searching' };
 export function useCoverLookup(title: string): Lookup {
   const { covers } = useServices();
   const [lookup, setLookup] = useState<Lookup>({ status: 'idle' });
+  // Coming back online looks again.
+  const online = useOnline();
   useEffect(() => {
     if (!isSearchableTitle(title)) {
       setLookup({ status: 'idle' });
@@ -26,6 +29,6 @@ export function useCoverLookup(title: string): Lookup {
       clearTimeout(timer);
       superseded.abort();
     };
-  }, [covers, title]);
+  }, [covers, title, online]);
   return lookup;
 }

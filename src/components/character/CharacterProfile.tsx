@@ -5,7 +5,15 @@ import { inSeriesOrder } from '../../notebook/series';
 import type { Character } from '../../types/model';
 import { BookRow } from '../book/BookRow';
 import { Passage } from '../book/Passage';
-import { AppText, Badge, Row, RowGroup, Section, Stack } from '../common';
+import {
+  AppText,
+  Badge,
+  Panel,
+  Row,
+  RowGroup,
+  Section,
+  Stack,
+} from '../common';
 import { Monogram } from './Monogram';
 
 interface CharacterProfileProps {
@@ -39,7 +47,14 @@ export function CharacterProfile({
         )}
         <Badge text={t(`common.roles.${character.role}`)} tone="link" />
       </Stack>
-      <Passage title={t('characters.fields.notes')} text={character.notes} />
+      {!!character.notes && (
+        <Panel>
+          <Passage
+            title={t('characters.fields.notes')}
+            text={character.notes}
+          />
+        </Panel>
+      )}
       <Section title={t('characters.appearsIn')}>
         <RowGroup>
           {inSeriesOrder(books).map(book => (

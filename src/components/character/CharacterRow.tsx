@@ -19,6 +19,7 @@ export function CharacterRow({
     <RowGroup>
       <Row
         leading={<Monogram name={character.name} size={40} />}
+        lines={3}
         title={character.name}
         subtitle={dotted(
           t(`common.roles.${character.role}`),

@@ -4,7 +4,8 @@ import { useServices } from '../../context/ServicesContext';
 import { useSetting } from '../../context/SettingsContext';
 import { filterCharacters, likelyDuplicatesFirst } from '../../notebook/cast';
 import type { Character } from '../../types/model';
-import { AppText, LongList, Pinned, SearchField, Sheet } from '../common';
+import { Sheet } from '../common';
+import { FilteredList } from '../common/FilteredList';
 import { CharacterRow } from './CharacterRow';
 
 interface DuplicateSheetProps {
@@ -24,21 +25,12 @@ export function DuplicateSheet({ character, onPick }: DuplicateSheetProps) {
   );
   return (
     <Sheet tall title={t('characters.merge.action')}>
-      <Pinned>
-        <SearchField
-          label={t('characters.merge.filter')}
-          value={typed}
-          onChangeText={setTyped}
-        />
-      </Pinned>
-      <LongList
+      <FilteredList
+        label={t('characters.merge.filter')}
+        typed={typed}
+        onType={setTyped}
         data={filterCharacters(others, typed)}
-        keyExtractor={other => other.id}
-        ListEmptyComponent={
-          <AppText tone="muted" centered>
-            {t('characters.merge.none')}
-          </AppText>
-        }
+        emptyText={t('characters.merge.none')}
         renderItem={({ item }) => (
           <CharacterRow character={item} onPress={() => onPick(item)} />
         )}

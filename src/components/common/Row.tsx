@@ -22,6 +22,8 @@ export interface RowProps
   marked?: { title: ReactNode; subtitle?: ReactNode };
   /** What a screen reader says, when it is more than the title and subtitle. */
   label?: string;
+  /** The most lines of the title, and of the subtitle, for names of any length. */
+  lines?: number;
   icon?: IconName;
   tone?: Tone;
   /** Takes the icon tile's place. */
@@ -37,6 +39,7 @@ const hasRoomForTile = () => PixelRatio.getFontScale() < 1.5;
 export function Row({
   title,
   subtitle,
+  lines,
   marked,
   icon,
   tone,
@@ -53,11 +56,15 @@ export function Row({
         leading
       )}
       <Stack fill>
-        <AppText variant="strong" tone={tone === 'danger' ? tone : 'ink'}>
+        <AppText
+          variant="strong"
+          numberOfLines={lines}
+          tone={tone === 'danger' ? tone : 'ink'}
+        >
           {marked?.title ?? title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="small" tone="muted">
+          <AppText variant="small" numberOfLines={lines} tone="muted">
             {marked?.subtitle ?? subtitle}
           </AppText>
         )}

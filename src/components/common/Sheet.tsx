@@ -14,6 +14,7 @@ import { useLayer } from '../../context/OverlayContext';
 import { themedStyles } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReveal } from '../../hooks/useReveal';
+import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
@@ -114,6 +115,12 @@ export function Sheet({
       </Animated.View>
     </Scrim>
   );
+}
+
+/** The footer of a sheet whose choices take effect as they are made. */
+export function DoneButton() {
+  const { t } = useTranslation();
+  return <ActionButton label={t('common.done')} onPress={useLayer().dismiss} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

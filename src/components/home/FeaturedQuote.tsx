@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/ThemeContext';
 import { useBook } from '../../hooks/useNotebook';
+import { pageLabel } from '../../i18n/pageLabel';
 import type { Quote } from '../../types/model';
 import { dotted, spoken } from '../../utils/dotted';
 import { BookCover } from '../book/BookCover';
@@ -23,10 +24,7 @@ export function FeaturedQuote({ quote, isDaily }: FeaturedQuoteProps) {
   const book = useBook(quote.bookId);
   const heading = t(isDaily ? 'home.daily' : 'home.shuffled');
   const bookTitle = book?.title ?? t('common.noBook');
-  const details = dotted(
-    book?.author,
-    quote.page && t('common.page', { page: quote.page }),
-  );
+  const details = dotted(book?.author, pageLabel(t, quote.page));
   return (
     <TouchablePanel
       label={spoken(

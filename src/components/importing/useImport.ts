@@ -17,7 +17,7 @@ import { stage } from '../../utils/pace';
 import { runInSlices, type WorkOptions } from '../../utils/work';
 import { useRestore } from '../backup/useRestore';
 import { showToast } from '../common';
-import { usePickFile } from './usePickFile';
+import { usePickFile } from '../../hooks/usePickFile';
 
 export interface Preview {
   /** Tells one reading of a file from the next. */

@@ -1,23 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLayer } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 import { useLists } from '../../hooks/useLists';
 import { useTagsByUse } from '../../hooks/useTagsByUse';
-import type { Id, Tag } from '../../types/model';
+import { filterTags } from '../../notebook/tags';
+import type { Id } from '../../types/model';
 import { idsOf, toggled } from '../../utils/arrays';
-import { createTextFilter } from '../../utils/textFilter';
 import { BookListSheet } from '../book/BookListSheet';
 import {
-  ActionButton,
   AppText,
   ChoiceRow,
+  DoneButton,
   LongList,
-  Pinned,
   RowGroup,
-  SearchField,
   Sheet,
 } from '../common';
+import { FilteredList } from '../common/FilteredList';
 import { listRowProps } from '../list/listRowProps';
 
 interface PickProps<Picked = Id[]> {
@@ -42,11 +40,6 @@ function usePicked(
   return { ids, pick, toggle: (id: Id) => pick(toggled(ids, id)) };
 }
 
-function Done() {
-  const { t } = useTranslation();
-  return <ActionButton label={t('common.done')} onPress={useLayer().dismiss} />;
-}
-
 export function PickBooksSheet(props: PickProps) {
   const { t } = useTranslation();
   const { ids, toggle } = usePicked('books', props);
@@ -56,7 +49,7 @@ export function PickBooksSheet(props: PickProps) {
       role="checkbox"
       checkedIds={ids}
       onPress={book => toggle(book.id)}
-      footer={<Done />}
+      footer={<DoneButton />}
     />
   );
 }
@@ -65,7 +58,7 @@ export function PickListsSheet(props: PickProps) {
   const { t } = useTranslation();
   const { ids, toggle } = usePicked('lists', props);
   return (
-    <Sheet tall title={t('links.choose.lists')} footer={<Done />}>
+    <Sheet tall title={t('links.choose.lists')} footer={<DoneButton />}>
       <LongList
         data={useLists()}
         keyExtractor={list => list.id}
@@ -89,8 +82,6 @@ export function PickListsSheet(props: PickProps) {
   );
 }
 
-const filterTags = createTextFilter<Tag>(tag => [tag.name]);
-
 /** Null stands for no narrowing, which only a tap here can bring about. */
 export function PickTagsSheet({ initial, onChange }: PickProps<Id[] | null>) {
   const { t } = useTranslation();
@@ -104,17 +95,12 @@ export function PickTagsSheet({ initial, onChange }: PickProps<Id[] | null>) {
     },
   });
   return (
-    <Sheet tall title={t('links.tags.title')} footer={<Done />}>
-      <Pinned>
-        <SearchField
-          label={t('links.tags.filter')}
-          value={typed}
-          onChangeText={setTyped}
-        />
-      </Pinned>
-      <LongList
+    <Sheet tall title={t('links.tags.title')} footer={<DoneButton />}>
+      <FilteredList
+        label={t('links.tags.filter')}
+        typed={typed}
+        onType={setTyped}
         data={filterTags(useTagsByUse(), typed)}
-        keyExtractor={tag => tag.id}
         ListHeaderComponent={
           <RowGroup>
             <ChoiceRow
@@ -125,11 +111,7 @@ export function PickTagsSheet({ initial, onChange }: PickProps<Id[] | null>) {
             />
           </RowGroup>
         }
-        ListEmptyComponent={
-          <AppText tone="muted" centered>
-            {t(typed ? 'links.tags.noMatch' : 'links.tags.none')}
-          </AppText>
-        }
+        emptyText={t(typed ? 'links.tags.noMatch' : 'links.tags.none')}
         renderItem={({ item }) => (
           <RowGroup>
             <ChoiceRow

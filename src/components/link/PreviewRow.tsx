@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SharedQuote } from '../../../contract/snapshot';
 import { MAX_BAR_TEXT_SCALE, SPACE } from '../../constants/theme';
+import { pageLabel } from '../../i18n/pageLabel';
 import type { LinkContent } from '../../notebook/links/content';
 import { dotted } from '../../utils/dotted';
 import { BookCover } from '../book/BookCover';
@@ -89,7 +90,7 @@ function SentQuote({ quote }: { quote: SharedQuote }) {
         <KindBadge kind={quote.kind} />
         {!!quote.page && (
           <AppText variant="caption" tone="muted">
-            {t('common.page', { page: quote.page })}
+            {pageLabel(t, quote.page)}
           </AppText>
         )}
       </Inline>

@@ -2,7 +2,7 @@ import { useEffect, useReducer } from 'react';
 import { usePlatform } from '../../context/PlatformContext';
 import { shownStatus } from '../../notebook/links/state';
 import type { ShareLink } from '../../types/shareLink';
-import { useOnline } from './useOnline';
+import { useOnline } from '../../hooks/useOnline';
 
 export function useLinkStatus(link: ShareLink) {
   const { clock, lifecycle } = usePlatform();

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useLayer } from '../../context/OverlayContext';
 import { useActions, useNotebook } from '../../hooks/useNotebook';
 import { useRun } from '../../hooks/useRun';
 import type { Id } from '../../types/model';
 import { BookListSheet } from '../book/BookListSheet';
-import { ActionButton } from '../common';
+import { DoneButton } from '../common';
 
 export function AddBooksSheet({ listId }: { listId: Id }) {
   const { t } = useTranslation();
-  const { dismiss } = useLayer();
   const { toggleBookInList } = useActions();
   const run = useRun();
   const bookIds = useNotebook(({ lists }) => lists.get(listId)?.bookIds ?? []);
@@ -18,7 +16,7 @@ export function AddBooksSheet({ listId }: { listId: Id }) {
       role="checkbox"
       checkedIds={bookIds}
       onPress={book => run(() => toggleBookInList({ listId, bookId: book.id }))}
-      footer={<ActionButton label={t('common.done')} onPress={dismiss} />}
+      footer={<DoneButton />}
     />
   );
 }

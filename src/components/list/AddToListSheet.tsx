@@ -1,25 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { useLayer } from '../../context/OverlayContext';
 import { useLists } from '../../hooks/useLists';
 import { useActions } from '../../hooks/useNotebook';
 import { useRun } from '../../hooks/useRun';
 import type { Id } from '../../types/model';
-import { ActionButton, ChoiceRow, Row, RowGroup, Sheet } from '../common';
+import { ChoiceRow, DoneButton, Row, RowGroup, Sheet } from '../common';
 import { listRowProps } from './listRowProps';
 import { useNewList } from './useNewList';
 
 export function AddToListSheet({ bookId }: { bookId: Id }) {
   const { t } = useTranslation();
-  const { dismiss } = useLayer();
   const { toggleBookInList } = useActions();
   const run = useRun();
   const newList = useNewList();
   const lists = useLists();
   return (
-    <Sheet
-      title={t('books.addToList')}
-      footer={<ActionButton label={t('common.done')} onPress={dismiss} />}
-    >
+    <Sheet title={t('books.addToList')} footer={<DoneButton />}>
       <RowGroup>
         <Row
           icon="plus"

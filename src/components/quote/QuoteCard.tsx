@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBook } from '../../hooks/useNotebook';
+import { pageLabel } from '../../i18n/pageLabel';
 import type { Id, Quote } from '../../types/model';
 import { dotted, spoken } from '../../utils/dotted';
 import { excerpt } from '../../utils/excerpt';
@@ -36,10 +37,7 @@ export const QuoteCard = memo((props: QuoteCardProps) => {
   const navigation = useNavigation();
   const book = useBook(withoutBook ? undefined : quote.bookId);
   const preview = props.words ?? excerpt(quote.text, PREVIEW_LENGTH);
-  const source = dotted(
-    book?.title,
-    quote.page && t('common.page', { page: quote.page }),
-  );
+  const source = dotted(book?.title, pageLabel(t, quote.page));
   const selecting = selected !== undefined;
   const toggle = onToggle && (() => onToggle(quote.id));
   return (

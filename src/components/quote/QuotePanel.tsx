@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useFormats } from '../../hooks/useFormats';
+import { pageLabel } from '../../i18n/pageLabel';
 import type { Quote } from '../../types/model';
 import { dotted } from '../../utils/dotted';
 import { AppText, Inline, Panel } from '../common';
@@ -19,7 +20,7 @@ export function QuotePanel({ quote }: { quote: Quote }) {
         <KindBadge kind={quote.kind} />
         <AppText variant="caption" tone="muted">
           {dotted(
-            quote.page && t('common.page', { page: quote.page }),
+            pageLabel(t, quote.page),
             t('quote.savedOn', { date: date(quote.createdAt) }),
           )}
         </AppText>

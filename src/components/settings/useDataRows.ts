@@ -8,7 +8,7 @@ import { useReplacedNotebooks } from '../backup/useReplacedNotebooks';
 import { useRestore } from '../backup/useRestore';
 import type { RowProps } from '../common';
 import { useExport } from '../exporting/useExport';
-import { usePickFile } from '../importing/usePickFile';
+import { usePickFile } from '../../hooks/usePickFile';
 
 export function useDataRows(): RowProps[] {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBackToTop } from '../../hooks/useBackToTop';
 import { filterTags } from '../../notebook/tags';
 import type { Tag } from '../../types/model';
-import { EmptyState, LongList, Pinned, RowGroup, SearchField } from '../common';
+import { EmptyState, RowGroup, ScrollingBody } from '../common';
+import { FilteredList } from '../common/FilteredList';
 
 interface TagListProps {
   tags: readonly Tag[];
@@ -16,32 +16,24 @@ export function TagList({ tags, renderRow }: TagListProps) {
   const [typed, setTyped] = useState('');
   const text = useDeferredValue(typed);
   const matches = useMemo(() => filterTags(tags, text), [tags, text]);
-  const list = useBackToTop<Tag>(text);
   const whyEmpty = tags.length > 0 ? 'noMatch' : 'empty';
-  return (
-    <>
-      {tags.length > 0 && (
-        <Pinned>
-          <SearchField
-            label={t('tags.filter')}
-            value={typed}
-            onChangeText={setTyped}
-          />
-        </Pinned>
-      )}
-      <LongList
-        ref={list}
-        data={matches}
-        keyExtractor={tag => tag.id}
-        renderItem={({ item }) => <RowGroup>{renderRow(item)}</RowGroup>}
-        ListEmptyComponent={
-          <EmptyState
-            icon="tag-outline"
-            title={t(`tags.${whyEmpty}.title`, { text })}
-            message={t(`tags.${whyEmpty}.message`)}
-          />
-        }
-      />
-    </>
+  const empty = (
+    <EmptyState
+      icon="tag-outline"
+      title={t(`tags.${whyEmpty}.title`, { text })}
+      message={t(`tags.${whyEmpty}.message`)}
+    />
+  );
+  return tags.length === 0 ? (
+    <ScrollingBody>{empty}</ScrollingBody>
+  ) : (
+    <FilteredList
+      label={t('tags.filter')}
+      typed={typed}
+      onType={setTyped}
+      data={matches}
+      renderItem={({ item }) => <RowGroup>{renderRow(item)}</RowGroup>}
+      ListEmptyComponent={empty}
+    />
   );
 }

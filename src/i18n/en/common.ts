@@ -66,7 +66,7 @@ export const common = {
   gone: {
     title: 'This is no longer in your notebook',
     message:
-      'If you deleted it, it waits 30 days under Recently deleted, in Settings.',
+      'It was merged or deleted. What you delete waits 30 days under Recently deleted, in Settings.',
   },
   crash: {
     title: 'This screen ran into a problem',

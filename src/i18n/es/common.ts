@@ -67,7 +67,7 @@ export const common = {
   gone: {
     title: 'Esto ya no está en tu cuaderno',
     message:
-      'Si lo eliminaste, estará 30 días en Eliminados recientemente, en Ajustes.',
+      'Se combinó o se eliminó. Lo que eliminas espera 30 días en Eliminados recientemente, en Ajustes.',
   },
   crash: {
     title: 'Algo falló en esta pantalla',

@@ -66,7 +66,7 @@ export const common = {
   gone: {
     title: 'Isto não está mais no seu caderno',
     message:
-      'Se você o excluiu, ele fica 30 dias em Excluídos recentemente, em Ajustes.',
+      'Foi mesclado ou excluído. O que você exclui fica 30 dias em Excluídos recentemente, em Ajustes.',
   },
   crash: {
     title: 'Algo falhou nesta tela',

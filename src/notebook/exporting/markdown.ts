@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { pageLabel } from '../../i18n/pageLabel';
 import type { Book, Quote } from '../../types/model';
 import { dayOf } from '../../utils/days';
 import { MAX_RATING } from '../books';
@@ -63,7 +64,7 @@ export function markdownWriter(
       oneLine([
         quote.favorite && '♥',
         kinds[quote.kind],
-        quote.page && t('common.page', { page: quote.page }),
+        pageLabel(t, quote.page),
         namesOf(notebook.characters.getMany(quote.characterIds)),
         namesOf(notebook.tags.getMany(quote.tagIds)),
         dayOf(new Date(quote.createdAt)),

@@ -1,6 +1,6 @@
-import { usePlatform } from '../../context/PlatformContext';
-import { useRun } from '../../hooks/useRun';
-import type { PickedFile } from '../../types/files';
+import { usePlatform } from '../context/PlatformContext';
+import { useRun } from './useRun';
+import type { PickedFile } from '../types/files';
 
 /** Lets the reader pick a file for a job, and discards the app's copy however the job ends. */
 export function usePickFile() {

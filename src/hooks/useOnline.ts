@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { usePlatform } from '../../context/PlatformContext';
+import { usePlatform } from '../context/PlatformContext';
 
 export function useOnline() {
   const { network } = usePlatform();
