@@ -40,6 +40,7 @@ module.exports = {
     project('rules', {
       testMatch: ['**/*.test.ts?(x)'],
       testPathIgnorePatterns: ['/test/server/', '/test/browser/'],
+      setupFiles: ['./test/support/scheduler.js'],
     }),
     project('server', { testMatch: ['**/test/server/**/*.test.ts'] }),
     project('browser', {

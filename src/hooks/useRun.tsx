@@ -3,16 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { ProgressDialog, showToast } from '../components/common';
 import { usePresent } from '../context/OverlayContext';
 import { describeError } from '../i18n/describeError';
+import { MANY_QUOTES } from '../notebook/change';
 import { createObservable } from '../utils/observable';
-import { Cancelled, type WorkOptions } from '../utils/work';
+import { breathe, Cancelled, type WorkOptions } from '../utils/work';
 import { usePrompts } from './usePrompts';
 
 export type Job<Result> = (options: WorkOptions) => Promise<Result>;
 
 export interface LongJob {
-  title: string;
+  title?: string;
   stoppable?: boolean;
 }
+
+/** For a job that changes this many quotes. */
+export const longIfMany = (quoteCount: number): LongJob | undefined =>
+  quoteCount >= MANY_QUOTES ? {} : undefined;
+
+const painted = () =>
+  breathe()
+    .then(() => new Promise(requestAnimationFrame))
+    .then(breathe);
 
 /**
  * Runs a job for the reader, and resolves to undefined when it fails or is
@@ -34,7 +44,7 @@ export function useRun() {
       let hideProgress: (() => void) | undefined;
 
       function onProgress(fraction: number) {
-        progress.set(fraction);
+        progress.set(Math.round(fraction * 100) / 100);
         if (!hideProgress) {
           present(close => {
             hideProgress = close;
@@ -52,6 +62,7 @@ export function useRun() {
       try {
         if (long) {
           onProgress(0);
+          await painted();
         }
         return await job({ onProgress, signal: stopper.signal });
       } catch (error) {

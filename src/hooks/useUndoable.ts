@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/common';
 import type { Receipt } from '../notebook/change';
 import { useActions } from './useNotebook';
-import { useRun, type Job } from './useRun';
+import { longIfMany, useRun, type Job } from './useRun';
 
 /** Runs a change, then says that it is done with a toast that offers Undo. Resolves to whether it was saved. */
 export function useUndoable() {
@@ -12,11 +12,12 @@ export function useUndoable() {
   const { t } = useTranslation();
 
   return useCallback(
-    async (doneText: string, change: Job<Receipt>) => {
-      const receipt = await run(change);
+    async (doneText: string, change: Job<Receipt>, quoteCount = 0) => {
+      const long = longIfMany(quoteCount);
+      const receipt = await run(change, long);
       if (receipt) {
         const onPress = async () => {
-          if (await run(options => undo(receipt, options))) {
+          if (await run(options => undo(receipt, options), long)) {
             showToast(t('common.undone'));
           }
         };

@@ -1,4 +1,4 @@
-import type { Work } from '../utils/work';
+import { runAtOnce, type Work } from '../utils/work';
 import {
   TABLE_NAMES,
   type Notebook,
@@ -34,11 +34,23 @@ export interface Receipt {
   after: Notebook;
 }
 
-export function applyChange(notebook: Notebook, change: Change): Notebook {
+/** From this many on, a change of quotes takes long enough to be felt. */
+export const MANY_QUOTES = 200;
+
+export const applyChange = (notebook: Notebook, change: Change) =>
+  runAtOnce(applyInSlices(notebook, change));
+
+export function* applyInSlices(
+  notebook: Notebook,
+  change: Change,
+): Work<Notebook> {
   let next = notebook;
   for (const name of Object.keys(change) as TableName[]) {
     const table: Table<Row> = notebook[name];
-    const changed = table.with(change[name]?.put, change[name]?.remove);
+    const changed = yield* table.withInSlices(
+      change[name]?.put,
+      change[name]?.remove,
+    );
     if (changed !== table) {
       next = { ...next, [name]: changed };
     }
@@ -46,13 +58,19 @@ export function applyChange(notebook: Notebook, change: Change): Notebook {
   return next;
 }
 
-export function changeBetween(before: Notebook, after: Notebook): Change {
+export const changeBetween = (before: Notebook, after: Notebook) =>
+  runAtOnce(compareInSlices(before, after));
+
+export function* compareInSlices(
+  before: Notebook,
+  after: Notebook,
+): Work<Change> {
   const change: { [Name in TableName]?: TableChange<Row> } = {};
   for (const name of TABLE_NAMES) {
     const put: Row[] = [];
     const remove: string[] = [];
     const table: Table<Row> = after[name];
-    table.forEachDifference(before[name], (was, is) =>
+    yield* table.forEachDifferenceInSlices(before[name], (was, is) =>
       is ? put.push(is) : remove.push(was!.id),
     );
     if (put.length > 0 || remove.length > 0) {

@@ -1,3 +1,4 @@
+import type { Work } from '../utils/work';
 import { Table, type Row } from './table';
 
 const NO_ROWS: readonly never[] = [];
@@ -38,7 +39,7 @@ export function createGrouping<T extends Row>(
     }
   }
 
-  function groupOf(table: Table<T>, key: string) {
+  function follow(table: Table<T>) {
     table.forEachDifference(grouped, (before, after) => {
       if (before) {
         keysOf(before).forEach(oldKey => leave(before, oldKey));
@@ -48,10 +49,23 @@ export function createGrouping<T extends Row>(
       }
     });
     grouped = table;
+  }
+
+  function groupOf(table: Table<T>, key: string) {
+    follow(table);
     return groups.get(key);
   }
 
   return {
+    /** Spares the next look-up a long wait. It counts its own steps, so it ends even while others ask about another table. */
+    *catchUp(table: Table<T>): Work<void> {
+      for (let reached = grouped; reached !== table && grouped !== table; ) {
+        reached = reached.stepToward(table);
+        follow(grouped.stepToward(table));
+        yield;
+      }
+    },
+
     count: (table: Table<T>, key: string): number =>
       groupOf(table, key)?.members.size ?? 0,
 

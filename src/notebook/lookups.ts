@@ -1,5 +1,6 @@
 import type { Book, Character, Id, Quote, Tag } from '../types/model';
 import { nameKey } from '../utils/fold';
+import type { Work } from '../utils/work';
 import { createGrouping } from './grouping';
 import type { Notebook } from './notebook';
 
@@ -13,6 +14,16 @@ const tagsByName = createGrouping<Tag>(tag => [nameKey(tag.name)]);
 const booksBySeries = createGrouping<Book>(({ seriesName }) =>
   seriesName ? [nameKey(seriesName)] : [],
 );
+
+/** Readies the look-ups for a notebook that differs much from the last one that they were asked about. */
+export function* prepareLookups(notebook: Notebook): Work<void> {
+  yield* quotesByTag.catchUp(notebook.quotes);
+  yield* quotesByBook.catchUp(notebook.quotes);
+  yield* tagsByName.catchUp(notebook.tags);
+  yield* booksBySeries.catchUp(notebook.books);
+  yield* charactersByBook.catchUp(notebook.characters);
+  yield* quotesByCharacter.catchUp(notebook.quotes);
+}
 
 /** With no id, the quotes that have no book. */
 export const quotesOfBook = (notebook: Notebook, bookId: Id | undefined) =>

@@ -2,9 +2,15 @@ import type { Id, Quote } from '../types/model';
 import { groupBy, idsOf, sameItems, unique } from '../utils/arrays';
 import { nameKey } from '../utils/fold';
 import type { Work } from '../utils/work';
-import { applyChange, changeBetween, type Change } from './change';
+import {
+  applyChange,
+  applyInSlices,
+  compareInSlices,
+  type Change,
+} from './change';
 import {
   countQuotesWithTag,
+  prepareLookups,
   quotesOfBook,
   quotesOfCharacter,
   quotesWithTag,
@@ -23,8 +29,12 @@ export function* mend(
   context: RuleContext,
   sound = EMPTY_NOTEBOOK,
 ): Work<Change> {
-  const quotes = suspectQuotes(notebook, sound);
-  let current = applyChange(
+  yield* prepareLookups(notebook);
+  const quotes = suspectQuotes(
+    notebook,
+    yield* compareInSlices(sound, notebook),
+  );
+  let current = yield* applyInSlices(
     notebook,
     yield* mendQuotes(notebook, quotes, sound),
   );
@@ -48,7 +58,10 @@ export function* mend(
     }
     yield;
   }
-  return changeBetween(notebook, applyChange(current, dropLooseEnds(current)));
+  return yield* compareInSlices(
+    notebook,
+    applyChange(current, dropLooseEnds(current)),
+  );
 }
 
 /** The change from a sound notebook to a mended `rough` one. */
@@ -57,17 +70,19 @@ export function* mendedChange(
   rough: Notebook,
   context: RuleContext,
 ): Work<Change> {
-  return changeBetween(
+  return yield* compareInSlices(
     sound,
-    applyChange(rough, yield* mend(rough, context, sound)),
+    yield* applyInSlices(rough, yield* mend(rough, context, sound)),
   );
 }
 
 const presentIds = (table: Table<Row>, ids: readonly Id[]) =>
   (ids.length > 1 ? unique(ids) : ids).filter(id => table.has(id));
 
-function suspectQuotes(notebook: Notebook, sound: Notebook): Quote[] {
-  const { quotes, books, characters, tags } = changeBetween(sound, notebook);
+function suspectQuotes(
+  notebook: Notebook,
+  { quotes, books, characters, tags }: Change,
+): Quote[] {
   return [
     quotes?.put ?? [],
     ...(books?.remove ?? []).map(id => quotesOfBook(notebook, id)),

@@ -1,10 +1,15 @@
+import { runAtOnce, type Work } from '../utils/work';
+
 export interface Row {
   id: string;
 }
 
 type Bucket<T> = ReadonlyMap<string, T>;
+type Visit<T> = (before: T | undefined, after: T | undefined) => void;
 
 const BUCKET_COUNT = 509;
+const BUCKETS_PER_STEP = 8;
+const ROWS_PER_STEP = 50;
 const NO_ROWS: Bucket<never> = new Map<string, never>();
 
 /** Ids are random or counted, so their last characters spread them well enough. */
@@ -57,12 +62,20 @@ export class Table<T extends Row> {
   }
 
   /** Removes first, so a row that is in both lists stays. */
-  with(put: readonly T[] = [], remove: readonly string[] = []): Table<T> {
+  with(put?: readonly T[], remove?: readonly string[]): Table<T> {
+    return runAtOnce(this.withInSlices(put, remove));
+  }
+
+  *withInSlices(
+    put: readonly T[] = [],
+    remove: readonly string[] = [],
+  ): Work<Table<T>> {
     if (put.length === 0 && remove.length === 0) {
       return this;
     }
     const buckets = this.buckets.slice();
     let size = this.size;
+    let done = 0;
     const ownBucket = (id: string) => {
       const index = bucketOf(id);
       if (buckets[index] === this.buckets[index]) {
@@ -72,20 +85,41 @@ export class Table<T extends Row> {
     };
     for (const id of remove) {
       size -= Number(ownBucket(id).delete(id));
+      if (++done % ROWS_PER_STEP === 0) {
+        yield;
+      }
     }
     for (const row of put) {
       const bucket = ownBucket(row.id);
       const sizeBefore = bucket.size;
       size += bucket.set(row.id, row).size - sizeBefore;
+      if (++done % ROWS_PER_STEP === 0) {
+        yield;
+      }
     }
     return new Table(buckets, size);
   }
 
+  /** A table that is a few buckets closer to `goal`, or `goal` itself once it is that close. */
+  stepToward(goal: Table<T>): Table<T> {
+    const buckets = this.buckets.slice();
+    let size = this.size;
+    let taken = 0;
+    for (let index = 0; index < BUCKET_COUNT; index++) {
+      const wanted = goal.buckets[index]!;
+      if (buckets[index] !== wanted) {
+        if (taken++ === BUCKETS_PER_STEP) {
+          return new Table(buckets, size);
+        }
+        size += wanted.size - buckets[index]!.size;
+        buckets[index] = wanted;
+      }
+    }
+    return goal;
+  }
+
   /** Visits each row that was added, replaced or removed since `earlier`. */
-  forEachDifference(
-    earlier: Table<T>,
-    visit: (before: T | undefined, after: T | undefined) => void,
-  ): void {
+  forEachDifference(earlier: Table<T>, visit: Visit<T>): void {
     if (earlier === this) {
       return;
     }
@@ -106,6 +140,15 @@ export class Table<T extends Row> {
           visit(before, after);
         }
       });
+    }
+  }
+
+  *forEachDifferenceInSlices(earlier: Table<T>, visit: Visit<T>): Work<void> {
+    for (let reached = earlier; reached !== this; ) {
+      const next = reached.stepToward(this);
+      next.forEachDifference(reached, visit);
+      reached = next;
+      yield;
     }
   }
 }

@@ -3,13 +3,13 @@ import { sameItems, unique } from '../utils/arrays';
 import { Refusal } from '../utils/refusal';
 import type { Work } from '../utils/work';
 import {
-  applyChange,
-  changeBetween,
+  applyInSlices,
+  compareInSlices,
   type Receipt,
   type SlowRule,
   type TableChange,
 } from './change';
-import { quotesOfBook, quotesOfCharacter } from './lookups';
+import { prepareLookups, quotesOfBook, quotesOfCharacter } from './lookups';
 import { mendedChange } from './mend';
 import { TABLE_NAMES, type Notebook, type TableName } from './notebook';
 import type { Row, Table } from './table';
@@ -49,8 +49,11 @@ const TIES: { [Name in TableName]?: string[] } = {
 };
 
 /** An undo must not bring back what "Delete forever", "Delete all data" or a replace has taken since. */
-function isTooLate(notebook: Notebook, { before, after }: Receipt): boolean {
-  const change = changeBetween(before, after);
+function* isTooLate(
+  notebook: Notebook,
+  { before, after }: Receipt,
+): Work<boolean> {
+  const change = yield* compareInSlices(before, after);
   const hasLeftTrash = change.trash?.put?.some(
     ({ id, deletedAt }) =>
       before.trash.get(id)?.deletedAt !== deletedAt && !notebook.trash.has(id),
@@ -67,16 +70,15 @@ function isTooLate(notebook: Notebook, { before, after }: Receipt): boolean {
 
 /** Takes one change back, and keeps whatever the reader has done since. */
 export const undo: SlowRule<Receipt> = function* (notebook, receipt, context) {
-  if (isTooLate(notebook, receipt)) {
+  if (yield* isTooLate(notebook, receipt)) {
     throw new Refusal('common.gone.title');
   }
-  yield;
   let current = notebook;
   for (const [name, isNeeded] of STILL_NEEDED) {
-    current = applyChange(current, {
+    current = yield* applyInSlices(current, {
       [name]: yield* undoTable(current, receipt, name, isNeeded),
     });
-    yield;
+    yield* prepareLookups(current);
   }
   return yield* mendedChange(notebook, current, context);
 };
@@ -90,7 +92,7 @@ function* undoTable(
   const tableOf = (version: Notebook) =>
     version[name] as Table<Row> as Table<Fields>;
   const differences: [Fields | undefined, Fields | undefined][] = [];
-  tableOf(after).forEachDifference(tableOf(before), (...pair) =>
+  yield* tableOf(after).forEachDifferenceInSlices(tableOf(before), (...pair) =>
     differences.push(pair),
   );
   const put: Row[] = [];

@@ -10,8 +10,9 @@ import {
 import { DeletedCard } from '../components/trash/DeletedCard';
 import { useActions, useNotebook } from '../hooks/useNotebook';
 import { usePrompts } from '../hooks/usePrompts';
-import { useRun } from '../hooks/useRun';
+import { longIfMany, useRun } from '../hooks/useRun';
 import type { Id } from '../types/model';
+import type { TrashEntry } from '../types/trash';
 import { idsOf } from '../utils/arrays';
 
 export function TrashScreen() {
@@ -25,8 +26,13 @@ export function TrashScreen() {
     [trash],
   );
 
-  async function restore(id: Id) {
-    if (await run(options => restoreFromTrash(id, options))) {
+  async function restore({ id, quotes }: TrashEntry) {
+    if (
+      await run(
+        options => restoreFromTrash(id, options),
+        longIfMany(quotes.length),
+      )
+    ) {
       showToast(t('trash.restored'));
     }
   }
@@ -68,7 +74,7 @@ export function TrashScreen() {
         renderItem={({ item }) => (
           <DeletedCard
             entry={item}
-            onRestore={() => restore(item.id)}
+            onRestore={() => restore(item)}
             onErase={() => erase([item.id])}
           />
         )}

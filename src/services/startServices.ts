@@ -1,5 +1,7 @@
+import { prepareLookups } from '../notebook/lookups';
 import type { Platform } from '../types/platform';
 import type { OpenOptions } from '../types/repository';
+import { runInSlices } from '../utils/work';
 import { createActions } from './actions';
 import { createBackups } from './backup/backups';
 import { createCovers } from './covers/covers';
@@ -25,6 +27,7 @@ export async function startServices(
 ) {
   const repository = createJsonRepository(platform.documents);
   const { notebook, damage } = await repository.open(options);
+  await runInSlices(prepareLookups(notebook));
   const store = createStore(notebook, repository, platform.clock);
   const core = { platform, store, settings };
   const subscribers = {

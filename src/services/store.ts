@@ -1,11 +1,18 @@
 import { v4 as uuid } from 'uuid';
-import { applyChange, type Change, type Receipt } from '../notebook/change';
+import {
+  applyInSlices,
+  MANY_QUOTES,
+  type Change,
+  type Receipt,
+} from '../notebook/change';
+import { prepareLookups } from '../notebook/lookups';
 import type { Notebook, RuleContext } from '../notebook/notebook';
 import type { Clock } from '../types/device';
 import type { Repository, SaveOptions } from '../types/repository';
 import { dayOf } from '../utils/days';
 import { createObservable, type Observable } from '../utils/observable';
 import { createQueue } from '../utils/queue';
+import { runInSlices } from '../utils/work';
 
 export interface Store extends Observable<Notebook> {
   /**
@@ -31,6 +38,9 @@ export function ruleContext(clock: Clock): RuleContext {
   };
 }
 
+const isLarge = ({ quotes: { put = [], remove = [] } = {} }: Change) =>
+  put.length + remove.length >= MANY_QUOTES;
+
 export function createStore(
   opened: Notebook,
   repository: Pick<Repository, 'save'>,
@@ -45,9 +55,12 @@ export function createStore(
       enqueue(async () => {
         const before = state.get();
         const change = await decide(before, ruleContext(clock));
-        const after = applyChange(before, change);
+        const after = await runInSlices(applyInSlices(before, change));
         if (after !== before || options?.eraseHistory) {
           await repository.save(change, after, options);
+          if (isLarge(change)) {
+            await runInSlices(prepareLookups(after));
+          }
           state.set(after);
         }
         return { before, after };

@@ -9,6 +9,9 @@ export function wellFormed(text: string): string {
 
 /** The first `max` characters as a reader counts them, then "…" if there are more. */
 export function excerpt(text: string, max: number): string {
+  if (text.length <= max) {
+    return wellFormed(text);
+  }
   const kept: string[] = [];
   for (const grapheme of splitGraphemes(wellFormed(text))) {
     if (kept.length === max) {

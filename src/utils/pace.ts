@@ -1,15 +1,13 @@
-import { breathe, throwIfCancelled, type WorkOptions } from './work';
+import { breathe, SLICE_MS, throwIfCancelled, type WorkOptions } from './work';
 
 /** Awaited between the parts of a long file job, with the job's progress from 0 to 1. */
 export type Pace = (fraction: number) => Promise<void>;
-
-const BREATHE_EVERY_MS = 20;
 
 export function createPace({ onProgress, signal }: WorkOptions = {}): Pace {
   let lastBreath = performance.now();
   return async fraction => {
     onProgress?.(fraction);
-    if (performance.now() - lastBreath >= BREATHE_EVERY_MS) {
+    if (performance.now() - lastBreath >= SLICE_MS) {
       await breathe();
       lastBreath = performance.now();
     }

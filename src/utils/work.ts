@@ -1,3 +1,8 @@
+import {
+  unstable_LowPriority as LOW_PRIORITY,
+  unstable_scheduleCallback as schedule,
+} from 'scheduler';
+
 /** Long, pure work. It yields often, with its progress from 0 to 1 when it knows it. */
 export type Work<Result> = Generator<number | void, Result, void>;
 
@@ -9,11 +14,11 @@ export interface WorkOptions {
 /** Thrown when the reader stops a job. It is not a failure, and nothing shows it. */
 export class Cancelled extends Error {}
 
-const SLICE_MS = 20;
+export const SLICE_MS = 10;
 
-/** Lets the screen paint and answer touches. */
+/** Lets the screen paint and answer touches. Unlike a timer, it also waits for whatever React has left to draw. */
 export const breathe = () =>
-  new Promise<void>(resolve => setTimeout(resolve, 0));
+  new Promise<void>(resolve => schedule(LOW_PRIORITY, () => resolve()));
 
 export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) {

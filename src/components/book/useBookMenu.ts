@@ -40,8 +40,10 @@ export function useBookMenu() {
     const quotes = await askAboutQuotes(book, quoteCount);
     if (quotes) {
       navigation.goBack();
-      undoable(t('books.delete.done'), options =>
-        removeBook({ id: book.id, quotes }, options),
+      undoable(
+        t('books.delete.done'),
+        options => removeBook({ id: book.id, quotes }, options),
+        quoteCount,
       );
     }
   }

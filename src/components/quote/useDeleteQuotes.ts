@@ -18,8 +18,10 @@ export function useDeleteQuotes() {
       })
     ) {
       onConfirmed();
-      undoable(t('quote.deleted', { count }), options =>
-        removeQuotes(ids, options),
+      undoable(
+        t('quote.deleted', { count }),
+        options => removeQuotes(ids, options),
+        count,
       );
     }
   };

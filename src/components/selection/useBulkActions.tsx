@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { usePresent } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 import { usePrompts } from '../../hooks/usePrompts';
+import type { Job } from '../../hooks/useRun';
 import { useUndoable } from '../../hooks/useUndoable';
+import type { Receipt } from '../../notebook/change';
 import { charactersLostByMove } from '../../notebook/quotes';
 import { usePickBook } from '../book/usePickBook';
 import { kindOptions } from '../quote/Kinds';
@@ -24,8 +26,8 @@ export function useBulkActions(selection: Selection) {
   const ids = Array.from(selection.ids ?? []);
   const count = ids.length;
 
-  async function apply(...change: Parameters<typeof undoable>) {
-    if (await undoable(...change)) {
+  async function apply(doneText: string, change: Job<Receipt>) {
+    if (await undoable(doneText, change, count)) {
       selection.stop();
     }
   }

@@ -3,9 +3,9 @@ import { usePlatform } from '../../context/PlatformContext';
 import { useServices } from '../../context/ServicesContext';
 import { useConfirmLinkGains } from '../../hooks/useConfirmLinkGains';
 import { usePrompts } from '../../hooks/usePrompts';
-import { useRun } from '../../hooks/useRun';
+import { longIfMany, useRun } from '../../hooks/useRun';
 import { useUndoable } from '../../hooks/useUndoable';
-import { applyChange } from '../../notebook/change';
+import { applyInSlices } from '../../notebook/change';
 import { linksGainingContent } from '../../notebook/links/gaining';
 import { countQuotesWithTag } from '../../notebook/lookups';
 import { mergeTags } from '../../notebook/tags';
@@ -25,10 +25,12 @@ export function useMergeTags() {
   const run = useRun();
   const undoable = useUndoable();
 
-  function linksWidenedBy(merge: Merge, options: WorkOptions) {
+  async function linksWidenedBy(merge: Merge, options: WorkOptions) {
     const context = ruleContext(clock);
     const before = store.get();
-    const after = applyChange(before, mergeTags(before, merge, context));
+    const after = await runInSlices(
+      applyInSlices(before, mergeTags(before, merge, context)),
+    );
     return runInSlices(
       linksGainingContent(before, after, context.now),
       options,
@@ -45,12 +47,15 @@ export function useMergeTags() {
       confirmLabel: t('tags.merge.confirm'),
     });
     const widened =
-      isWanted && (await run(options => linksWidenedBy(merge, options)));
+      isWanted &&
+      (await run(options => linksWidenedBy(merge, options), longIfMany(count)));
     if (!widened || !(await confirmLinkGains(widened))) {
       return false;
     }
-    return undoable(t('tags.merge.done'), options =>
-      actions.mergeTags(merge, options),
+    return undoable(
+      t('tags.merge.done'),
+      options => actions.mergeTags(merge, options),
+      count,
     );
   };
 }

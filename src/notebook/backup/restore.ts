@@ -1,6 +1,6 @@
 import { idsOf } from '../../utils/arrays';
 import type { Work } from '../../utils/work';
-import { applyChange, type Change } from '../change';
+import { applyChange, applyInSlices, type Change } from '../change';
 import { adoptLinks, takeDownAllLinks } from '../links/restore';
 import { mend } from '../mend';
 import {
@@ -42,10 +42,13 @@ export function* restoredNotebook(
   const { shareLinks, ...content } = yield* rowsToMerge(start, rows);
   let rough = start;
   for (const [name, put] of Object.entries(content)) {
-    rough = applyChange(rough, { [name]: { put } });
+    rough = yield* applyInSlices(rough, { [name]: { put } });
     yield 0.5;
   }
-  const mended = applyChange(rough, yield* mend(rough, context, start));
+  const mended = yield* applyInSlices(
+    rough,
+    yield* mend(rough, context, start),
+  );
   return applyChange(mended, adoptLinks(notebook, shareLinks, mode, context));
 }
 

@@ -1,19 +1,26 @@
 import type { Id } from '../../types/model';
 import type { TrashEntry } from '../../types/trash';
-import { applyChange, type Change, type SlowRule } from '../change';
+import { applyInSlices, type Change, type SlowRule } from '../change';
 import { existing, newer, withBooksOfBoth } from '../edit';
 import { mendedChange } from '../mend';
 import type { Notebook } from '../notebook';
 import type { Row, Table } from '../table';
 import { handOverTies, retie } from './ties';
 
-export const restoreFromTrash: SlowRule<Id> = (notebook, id, context) => {
+export const restoreFromTrash: SlowRule<Id> = function* (
+  notebook,
+  id,
+  context,
+) {
   const entry = existing(notebook.trash, id);
-  const restored = [putRowsBack, retie, handOverTies].reduce(
-    (current, step) => applyChange(current, step(current, entry, context.now)),
-    notebook,
-  );
-  return mendedChange(notebook, restored, context);
+  let restored = notebook;
+  for (const step of [putRowsBack, retie, handOverTies]) {
+    restored = yield* applyInSlices(
+      restored,
+      step(restored, entry, context.now),
+    );
+  }
+  return yield* mendedChange(notebook, restored, context);
 };
 
 function putRowsBack(notebook: Notebook, entry: TrashEntry): Change {

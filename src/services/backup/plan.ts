@@ -8,7 +8,7 @@ import { isWorthKeeping } from '../../notebook/backup/restore';
 import { readSettings } from '../../notebook/backup/rowReaders';
 import {
   applyChange,
-  changeBetween,
+  compareInSlices,
   type Receipt,
 } from '../../notebook/change';
 import { linksGainingContent } from '../../notebook/links/gaining';
@@ -19,12 +19,7 @@ import type { Photo } from '../../types/files';
 import type { Book } from '../../types/model';
 import type { BackupLink, ShareLink } from '../../types/shareLink';
 import { createPace, stage } from '../../utils/pace';
-import {
-  breathe,
-  runInSlices,
-  type Work,
-  type WorkOptions,
-} from '../../utils/work';
+import { runInSlices, type Work, type WorkOptions } from '../../utils/work';
 import type { Core } from '../core';
 import { saveCoverFile } from '../covers/coverFiles';
 import { removeQuietly } from '../storage/fileParts';
@@ -124,9 +119,7 @@ async function commitRestore(
         ),
       );
     }
-    const change = changeBetween(before, after);
-    await breathe();
-    return change;
+    return runInSlices(compareInSlices(before, after));
   }
 
   const receipt = await store
