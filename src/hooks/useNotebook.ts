@@ -1,4 +1,5 @@
 import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
+import { useNotebookFeed } from '../context/NotebookFeedContext';
 import { useServices } from '../context/ServicesContext';
 import type { Notebook } from '../notebook/notebook';
 import type { Id } from '../types/model';
@@ -16,7 +17,7 @@ export function useNotebook<Selected>(
 ): Selected {
   const { store } = useServices();
   return useSyncExternalStoreWithSelector(
-    store.subscribe,
+    useNotebookFeed(),
     store.get,
     null,
     select,

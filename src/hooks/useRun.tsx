@@ -5,7 +5,8 @@ import { usePresent } from '../context/OverlayContext';
 import { describeError } from '../i18n/describeError';
 import { MANY_QUOTES } from '../notebook/change';
 import { createObservable } from '../utils/observable';
-import { breathe, Cancelled, type WorkOptions } from '../utils/work';
+import { painted } from '../utils/painted';
+import { Cancelled, type WorkOptions } from '../utils/work';
 import { usePrompts } from './usePrompts';
 
 export type Job<Result> = (options: WorkOptions) => Promise<Result>;
@@ -18,11 +19,6 @@ export interface LongJob {
 /** For a job that changes this many quotes. */
 export const longIfMany = (quoteCount: number): LongJob | undefined =>
   quoteCount >= MANY_QUOTES ? {} : undefined;
-
-const painted = () =>
-  breathe()
-    .then(() => new Promise(requestAnimationFrame))
-    .then(breathe);
 
 /**
  * Runs a job for the reader, and resolves to undefined when it fails or is

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSetting } from '../context/SettingsContext';
-import { sortBooks } from '../notebook/order';
+import { shelve } from '../notebook/shelf';
 import type { Book } from '../types/model';
 import type { BookOrder } from '../types/settings';
 import { createTextFilter } from '../utils/textFilter';
@@ -16,9 +16,6 @@ const filterBooks = createTextFilter<Book>(book => [
 export function useShelf(order: BookOrder, typed: string): readonly Book[] {
   const books = useNotebook(notebook => notebook.books);
   const language = useSetting('language');
-  const sorted = useMemo(
-    () => sortBooks(books.all(), order, language),
-    [books, order, language],
-  );
+  const sorted = shelve(books, order, language);
   return useMemo(() => filterBooks(sorted, typed), [sorted, typed]);
 }

@@ -10,6 +10,7 @@ import {
   ScrollingBody,
   Shield,
 } from '../components/common';
+import { ScreenFeedProvider } from '../context/NotebookFeedContext';
 
 /** Wraps every screen: a covered one is out of reach, and a crash stays inside its own. */
 export const screenLayout = ({ children }: PropsWithChildren) => (
@@ -19,7 +20,9 @@ export const screenLayout = ({ children }: PropsWithChildren) => (
 function ScreenFrame({ children }: PropsWithChildren) {
   return (
     <Shield raised={!useIsFocused()} style={styles.frame}>
-      <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+      <ErrorBoundary FallbackComponent={Crashed}>
+        <ScreenFeedProvider>{children}</ScreenFeedProvider>
+      </ErrorBoundary>
     </Shield>
   );
 }

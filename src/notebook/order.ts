@@ -19,6 +19,7 @@ interface Dated {
   createdAt: Instant;
 }
 
+const PLAIN_NUMBER = /^\d+$/;
 const FRONT_MATTER = /^[ivxlc]+$/i;
 const LEADING_PUNCTUATION = /^[¡¿"'“‘«([.…\s]+/;
 const LAST = Number.MAX_SAFE_INTEGER;
@@ -31,14 +32,21 @@ export function oldestFirst(a: Dated, b: Dated): number {
 
 export const newestFirst = (a: Dated, b: Dated) => oldestFirst(b, a);
 
+function placeOf(page: string | undefined): number {
+  if (!page) {
+    return LAST;
+  }
+  return PLAIN_NUMBER.test(page)
+    ? Number(page)
+    : pageSpan(page)?.first ?? (FRONT_MATTER.test(page) ? -1 : LAST);
+}
+
 /** By page, then by e-reader location, then as they were saved. */
 export function inPageOrder(quotes: readonly Quote[]): Quote[] {
   return quotes
     .map(quote => ({
       quote,
-      page:
-        pageSpan(quote.page)?.first ??
-        (FRONT_MATTER.test(quote.page ?? '') ? -1 : LAST),
+      page: placeOf(quote.page),
       location: quote.location ?? LAST,
     }))
     .sort(

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { BookBasics } from '../components/book/BookBasics';
 import { RatingField } from '../components/book/Stars';
 import { useBookForm } from '../components/book/useBookForm';
-import { EditorScreen, FormField, showToast } from '../components/common';
+import {
+  EditorScreen,
+  FormField,
+  Later,
+  showToast,
+} from '../components/common';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useBook } from '../hooks/useNotebook';
 import type { ScreenProps } from '../types/routes';
@@ -20,35 +25,37 @@ export function BookEditorScreen({ route }: ScreenProps<'BookEditor'>) {
   return (
     <EditorScreen title={t(book ? 'books.edit' : 'books.new')} onSave={save}>
       <BookBasics control={control} cover={cover} autoFocus={!book} />
-      <FormField
-        control={control}
-        name="seriesName"
-        label={t('books.fields.seriesName')}
-      />
-      <FormField
-        control={control}
-        name="seriesNumber"
-        label={t('books.fields.seriesNumber')}
-        inputMode="decimal"
-      />
-      <FormField
-        control={control}
-        name="genre"
-        label={t('books.fields.genre')}
-      />
-      <RatingField rating={rating.value} onChange={rating.onChange} />
-      <FormField
-        control={control}
-        name="review"
-        label={t('books.fields.review')}
-        multiline
-      />
-      <FormField
-        control={control}
-        name="synopsis"
-        label={t('books.fields.synopsis')}
-        multiline
-      />
+      <Later>
+        <FormField
+          control={control}
+          name="seriesName"
+          label={t('books.fields.seriesName')}
+        />
+        <FormField
+          control={control}
+          name="seriesNumber"
+          label={t('books.fields.seriesNumber')}
+          inputMode="decimal"
+        />
+        <FormField
+          control={control}
+          name="genre"
+          label={t('books.fields.genre')}
+        />
+        <RatingField rating={rating.value} onChange={rating.onChange} />
+        <FormField
+          control={control}
+          name="review"
+          label={t('books.fields.review')}
+          multiline
+        />
+        <FormField
+          control={control}
+          name="synopsis"
+          label={t('books.fields.synopsis')}
+          multiline
+        />
+      </Later>
     </EditorScreen>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   FormField,
+  Later,
   RowGroup,
   Screen,
   ScrollingBody,
@@ -48,18 +49,20 @@ export function LinkEditorScreen({ route }: ScreenProps<'LinkEditor'>) {
           enterKeyHint="done"
         />
         <ScopeField form={form} />
-        <Section title={t('links.alsoShow')}>
-          <RowGroup>
-            {TOGGLES.map(toggle => (
-              <ToggleField
-                key={toggle.name}
-                control={form.control}
-                {...toggle}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-        <LimitFields form={form} />
+        <Later>
+          <Section title={t('links.alsoShow')}>
+            <RowGroup>
+              {TOGGLES.map(toggle => (
+                <ToggleField
+                  key={toggle.name}
+                  control={form.control}
+                  {...toggle}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+          <LimitFields form={form} />
+        </Later>
       </ScrollingForm>
     </Screen>
   );

@@ -1,6 +1,12 @@
+import { memo } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, EditorScreen, FormField } from '../components/common';
+import {
+  ActionButton,
+  EditorScreen,
+  FormField,
+  Later,
+} from '../components/common';
 import { BookField } from '../components/editor/BookField';
 import { CharactersField } from '../components/editor/CharactersField';
 import { KindField } from '../components/editor/KindField';
@@ -30,10 +36,25 @@ export function QuoteEditorScreen({ route }: ScreenProps<'QuoteEditor'>) {
         )
       }
     >
-      <FormProvider {...form}>
-        <WordsField autoFocus={isNew} />
-        <BookField />
-        <KindField />
+      <Fields form={form} enterCharacter={enterCharacter} isNew={isNew} />
+    </EditorScreen>
+  );
+}
+
+interface FieldsProps
+  extends Pick<ReturnType<typeof useQuoteForm>, 'form' | 'enterCharacter'> {
+  isNew: boolean;
+}
+
+/** Each field follows its own value, so none is drawn again when the form as a whole changes state. */
+const Fields = memo(({ form, enterCharacter, isNew }: FieldsProps) => {
+  const { t } = useTranslation();
+  return (
+    <FormProvider {...form}>
+      <WordsField autoFocus={isNew} />
+      <BookField />
+      <KindField />
+      <Later>
         <FormField
           control={form.control}
           name="page"
@@ -50,7 +71,7 @@ export function QuoteEditorScreen({ route }: ScreenProps<'QuoteEditor'>) {
         />
         <TagsField />
         <CharactersField onEnter={enterCharacter} />
-      </FormProvider>
-    </EditorScreen>
+      </Later>
+    </FormProvider>
   );
-}
+});

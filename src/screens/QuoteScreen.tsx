@@ -7,6 +7,7 @@ import {
   Gone,
   IconButton,
   Inline,
+  Later,
   Row,
   RowGroup,
   Screen,
@@ -115,25 +116,27 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>) {
             <AppText selectable>{quote.comment}</AppText>
           </Section>
         )}
-        {tags.length > 0 && <TagChips tags={tags} />}
-        {characters.length > 0 && <CharacterChips characters={characters} />}
-        <RowGroup>
-          <SwitchRow
-            icon="weather-sunset"
-            tone="caution"
-            title={t('quote.skipDaily')}
-            on={!!quote.skipDaily}
-            onChange={skipDaily => mark({ skipDaily })}
-          />
-          <SwitchRow
-            icon="lock-outline"
-            tone="good"
-            title={t('quote.neverShare')}
-            subtitle={t('quote.neverShareHint')}
-            on={!!quote.neverShare}
-            onChange={neverShare => mark({ neverShare })}
-          />
-        </RowGroup>
+        <Later>
+          {tags.length > 0 && <TagChips tags={tags} />}
+          {characters.length > 0 && <CharacterChips characters={characters} />}
+          <RowGroup>
+            <SwitchRow
+              icon="weather-sunset"
+              tone="caution"
+              title={t('quote.skipDaily')}
+              on={!!quote.skipDaily}
+              onChange={skipDaily => mark({ skipDaily })}
+            />
+            <SwitchRow
+              icon="lock-outline"
+              tone="good"
+              title={t('quote.neverShare')}
+              subtitle={t('quote.neverShareHint')}
+              on={!!quote.neverShare}
+              onChange={neverShare => mark({ neverShare })}
+            />
+          </RowGroup>
+        </Later>
       </ScrollingBody>
     </Screen>
   );

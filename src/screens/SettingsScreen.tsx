@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
+  Later,
   Row,
   RowGroup,
   Screen,
@@ -55,17 +56,26 @@ export function SettingsScreen() {
           title={t('settings.sections.notebook')}
           rows={[...notebookRows, ...useMissingCoversRow()]}
         />
-        <RowSection title={t('settings.sections.data')} rows={useDataRows()} />
-        <RowGroup>
-          <Row
-            icon="information-outline"
-            title={t('settings.about.title')}
-            onPress={() => navigation.navigate('About')}
-          />
-        </RowGroup>
+        <Later>
+          <DataSection />
+          <RowGroup>
+            <Row
+              icon="information-outline"
+              title={t('settings.about.title')}
+              onPress={() => navigation.navigate('About')}
+            />
+          </RowGroup>
+        </Later>
       </ScrollingBody>
       <AddQuoteButton />
     </Screen>
+  );
+}
+
+function DataSection() {
+  const { t } = useTranslation();
+  return (
+    <RowSection title={t('settings.sections.data')} rows={useDataRows()} />
   );
 }
 

@@ -1,4 +1,5 @@
 import { prepareLookups } from '../notebook/lookups';
+import { shelve } from '../notebook/shelf';
 import type { Platform } from '../types/platform';
 import type { OpenOptions } from '../types/repository';
 import { runInSlices } from '../utils/work';
@@ -27,7 +28,9 @@ export async function startServices(
 ) {
   const repository = createJsonRepository(platform.documents);
   const { notebook, damage } = await repository.open(options);
+  // Behind the opening spinner, so that no screen waits for these.
   await runInSlices(prepareLookups(notebook));
+  shelve(notebook.books, 'title', settings.get().language);
   const store = createStore(notebook, repository, platform.clock);
   const core = { platform, store, settings };
   const subscribers = {

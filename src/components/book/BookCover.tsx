@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
 import { coverColor, DARK_PALETTE } from '../../../contract/palette';
 import { FONTS, RADIUS } from '../../constants/theme';
@@ -15,38 +15,37 @@ interface BookCoverProps {
 }
 
 /** The cached image, or else a drawn cover. It never asks the network. */
-export function BookCover({
-  book: { title, coverLocalPath },
-  width,
-}: BookCoverProps) {
-  const { documents } = usePlatform();
-  const [brokenPath, setBrokenPath] = useState<string>();
-  const size = { width, height: width * COVER_PROPORTION };
-  return (
-    <View
-      aria-hidden
-      style={[styles.cover, size, { backgroundColor: coverColor(title) }]}
-    >
-      {coverLocalPath && coverLocalPath !== brokenPath ? (
-        <Image
-          source={{ uri: documents.uri(coverLocalPath) }}
-          style={size}
-          onError={() => setBrokenPath(coverLocalPath)}
-        />
-      ) : (
-        <View style={[styles.cloth, { borderLeftWidth: width / 16 }]}>
-          <View style={styles.frame}>
-            {width < NARROWEST_WITH_TITLE ? (
-              <Glyph name="text-short" tone="onFilled" size={width / 2} />
-            ) : (
-              <Lettering title={title} width={width} />
-            )}
+export const BookCover = memo(
+  ({ book: { title, coverLocalPath }, width }: BookCoverProps) => {
+    const { documents } = usePlatform();
+    const [brokenPath, setBrokenPath] = useState<string>();
+    const size = { width, height: width * COVER_PROPORTION };
+    return (
+      <View
+        aria-hidden
+        style={[styles.cover, size, { backgroundColor: coverColor(title) }]}
+      >
+        {coverLocalPath && coverLocalPath !== brokenPath ? (
+          <Image
+            source={{ uri: documents.uri(coverLocalPath) }}
+            style={size}
+            onError={() => setBrokenPath(coverLocalPath)}
+          />
+        ) : (
+          <View style={[styles.cloth, { borderLeftWidth: width / 16 }]}>
+            <View style={styles.frame}>
+              {width < NARROWEST_WITH_TITLE ? (
+                <Glyph name="text-short" tone="onFilled" size={width / 2} />
+              ) : (
+                <Lettering title={title} width={width} />
+              )}
+            </View>
           </View>
-        </View>
-      )}
-    </View>
-  );
-}
+        )}
+      </View>
+    );
+  },
+);
 
 function Lettering({ title, width }: { title: string; width: number }) {
   const longestWord = Math.max(...title.split(' ').map(word => word.length));

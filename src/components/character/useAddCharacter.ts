@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { usePrompts } from '../../hooks/usePrompts';
@@ -12,29 +13,36 @@ export function useAddCharacter() {
   const { ask } = usePrompts();
   const run = useRun();
 
-  return async (fresh: CharacterInput) => {
-    const namesake = namesakeInSeries(
-      store.get(),
-      fresh.bookIds[0],
-      fresh.name,
-    );
-    const chosen = namesake
-      ? await ask(
-          {
-            title: t('editor.namesake.title', { name: namesake.name }),
-            message: t('editor.namesake.message'),
-          },
-          [
+  return useCallback(
+    async (fresh: CharacterInput) => {
+      const namesake = namesakeInSeries(
+        store.get(),
+        fresh.bookIds[0],
+        fresh.name,
+      );
+      const chosen = namesake
+        ? await ask(
             {
-              value: combined(namesake, fresh),
-              label: t('editor.namesake.link', { name: namesake.name }),
+              title: t('editor.namesake.title', { name: namesake.name }),
+              message: t('editor.namesake.message'),
             },
-            { value: fresh, label: t('editor.namesake.another'), look: 'soft' },
-          ],
-        )
-      : fresh;
-    return (
-      chosen && (await run(() => actions.saveCharacter(chosen))) && chosen.id
-    );
-  };
+            [
+              {
+                value: combined(namesake, fresh),
+                label: t('editor.namesake.link', { name: namesake.name }),
+              },
+              {
+                value: fresh,
+                label: t('editor.namesake.another'),
+                look: 'soft',
+              },
+            ],
+          )
+        : fresh;
+      return (
+        chosen && (await run(() => actions.saveCharacter(chosen))) && chosen.id
+      );
+    },
+    [store, actions, ask, run, t],
+  );
 }

@@ -1,6 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { TYPE, type TextVariant, type Tone } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
+import { themedStyles } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface AppTextProps extends TextProps {
@@ -14,36 +15,44 @@ interface AppTextProps extends TextProps {
 /** As on both platforms, type that is large already grows less than body text. */
 const LARGEST_TEXT = 40;
 
-export function AppText({
-  variant = 'body',
-  tone = 'ink',
-  centered,
-  heading,
-  style,
-  ...props
-}: AppTextProps) {
-  const color = useTheme().colors[tone];
-  return (
-    <Text
-      maxFontSizeMultiplier={LARGEST_TEXT / TYPE[variant].fontSize}
-      {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[
-        styles.text,
-        styles[variant],
-        { color },
-        centered && styles.centered,
-        style,
-      ]}
-      {...props}
-    />
-  );
-}
+export const AppText = memo(
+  ({
+    variant = 'body',
+    tone = 'ink',
+    centered,
+    heading,
+    style,
+    ...props
+  }: AppTextProps) => {
+    const tones = useTones();
+    return (
+      <Text
+        maxFontSizeMultiplier={LARGEST_TEXT / TYPE[variant].fontSize}
+        {...(heading && { role: 'heading', 'aria-level': heading })}
+        style={[
+          styles.text,
+          styles[variant],
+          tones[tone],
+          centered && styles.centered,
+          style,
+        ]}
+        {...props}
+      />
+    );
+  },
+);
 
 /** Text that a screen reader says whenever it changes. */
 export function LiveText(props: AppTextProps & { children: string }) {
   useAnnouncement(props.children);
   return <AppText role="status" {...props} />;
 }
+
+const useTones = themedStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([tone, color]) => [tone, { color }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   ...TYPE,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { wash, type Tone } from '../../constants/theme';
@@ -10,24 +11,26 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, tone = 'link', size = 40 }: IconTileProps) {
-  const backgroundColor = wash(useTheme().colors[tone]);
-  return (
-    <View
-      style={[
-        styles.tile,
-        {
-          width: size,
-          height: size,
-          borderRadius: size * 0.3,
-          backgroundColor,
-        },
-      ]}
-    >
-      <Glyph name={icon} tone={tone} size={size * 0.55} />
-    </View>
-  );
-}
+export const IconTile = memo(
+  ({ icon, tone = 'link', size = 40 }: IconTileProps) => {
+    const backgroundColor = wash(useTheme().colors[tone]);
+    return (
+      <View
+        style={[
+          styles.tile,
+          {
+            width: size,
+            height: size,
+            borderRadius: size * 0.3,
+            backgroundColor,
+          },
+        ]}
+      >
+        <Glyph name={icon} tone={tone} size={size * 0.55} />
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

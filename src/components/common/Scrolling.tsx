@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { PropsWithChildren, Ref } from 'react';
+import { memo, useState, type PropsWithChildren, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { ADD_BUTTON_SIZE, SPACE, TOUCH_TARGET } from '../../constants/theme';
@@ -35,12 +35,19 @@ export function ScrollingForm({ children }: PropsWithChildren) {
 /** Without this, a list that is sorted or filtered anew follows its old first row. */
 const STAY_IN_PLACE = { disabled: true };
 
+/** How far beyond the screen rows are mounted. It grows as the reader scrolls, so that opening or filtering a list draws little else than what is seen. */
+const DRAW_DISTANCE = { first: 30, step: 30, most: 240 };
+
 /** Mounts only the rows near the screen. */
 export function LongList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ) {
+  const { first, step, most } = DRAW_DISTANCE;
+  const [drawDistance, setDrawDistance] = useState(first);
   return (
     <FlashList
+      drawDistance={drawDistance}
+      onScroll={() => setDrawDistance(Math.min(drawDistance + step, most))}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={STAY_IN_PLACE}
@@ -57,9 +64,9 @@ export function Pinned({ children }: PropsWithChildren) {
   return <View style={styles.pinned}>{children}</View>;
 }
 
-function RowGap() {
+const RowGap = memo(() => {
   return <View style={styles.rowGap} />;
-}
+});
 
 const styles = StyleSheet.create({
   content: {

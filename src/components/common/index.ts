@@ -11,6 +11,7 @@ export * from './Glyph';
 export * from './Gone';
 export * from './IconButton';
 export * from './IconTile';
+export * from './Later';
 export * from './Layout';
 export * from './Notice';
 export * from './Panel';

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { useServices } from '../../context/ServicesContext';
@@ -17,29 +17,32 @@ export function useTypedCharacter(form: UseFormReturn<QuoteFields>) {
   // Enter and then a quick Save must not make the character twice.
   const [enqueue] = useState(createQueue);
 
-  return () =>
-    enqueue(async () => {
-      const name = form.getValues('typedCharacter').trim();
-      if (!name) {
-        return true;
-      }
-      const bookId = store.get().books.get(form.getValues('bookId'))?.id;
-      const known = namesakeInSeries(store.get(), bookId, name);
-      const id =
-        known && fitsBook(known, bookId)
-          ? known.id
-          : await addCharacter({
-              id: uuid(),
-              name,
-              role: 'other',
-              bookIds: bookId ? [bookId] : [],
-            });
-      if (id) {
-        setFields(form, {
-          characterIds: unique([...form.getValues('characterIds'), id]),
-          typedCharacter: '',
-        });
-      }
-      return !!id;
-    });
+  return useCallback(
+    () =>
+      enqueue(async () => {
+        const name = form.getValues('typedCharacter').trim();
+        if (!name) {
+          return true;
+        }
+        const bookId = store.get().books.get(form.getValues('bookId'))?.id;
+        const known = namesakeInSeries(store.get(), bookId, name);
+        const id =
+          known && fitsBook(known, bookId)
+            ? known.id
+            : await addCharacter({
+                id: uuid(),
+                name,
+                role: 'other',
+                bookIds: bookId ? [bookId] : [],
+              });
+        if (id) {
+          setFields(form, {
+            characterIds: unique([...form.getValues('characterIds'), id]),
+            typedCharacter: '',
+          });
+        }
+        return !!id;
+      }),
+    [form, store, addCharacter, enqueue],
+  );
 }

@@ -6,7 +6,7 @@ import { useNotebook } from '../../hooks/useNotebook';
 import { isLive } from '../../notebook/links/state';
 import type { Id } from '../../types/model';
 import type { ShareLink } from '../../types/shareLink';
-import { ActionButton, AppText, Inline, Sheet } from '../common';
+import { ActionButton, AppText, Inline, Later, Sheet } from '../common';
 import { LinkStatus } from './LinkStatus';
 import { useSendLink } from './useSendLink';
 
@@ -42,7 +42,9 @@ function Code({ link }: { link: ShareLink }) {
         accessibilityIgnoresInvertColors
         style={styles.code}
       >
-        <QRCode value={address} size={CODE_SIZE} quietZone={SPACE.xl} />
+        <Later>
+          <QRCode value={address} size={CODE_SIZE} quietZone={SPACE.xl} />
+        </Later>
       </View>
       <AppText variant="label" tone="link" centered selectable>
         {address}
@@ -77,5 +79,11 @@ function SendButtons({ link }: { link: ShareLink }) {
 }
 
 const styles = StyleSheet.create({
-  code: { alignSelf: 'center', borderRadius: RADIUS.xl, overflow: 'hidden' },
+  code: {
+    width: CODE_SIZE,
+    height: CODE_SIZE,
+    alignSelf: 'center',
+    borderRadius: RADIUS.xl,
+    overflow: 'hidden',
+  },
 });

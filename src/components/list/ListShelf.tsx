@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLists } from '../../hooks/useLists';
 import { ActionButton, EmptyState, LongList, Row, RowGroup } from '../common';
@@ -6,7 +7,7 @@ import { listRowProps } from './listRowProps';
 import { useNewList } from './useNewList';
 
 /** The Library's lists. */
-export function ListShelf() {
+export const ListShelf = memo(() => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const lists = useLists();
@@ -42,4 +43,4 @@ export function ListShelf() {
       )}
     />
   );
-}
+});

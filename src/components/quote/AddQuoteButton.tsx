@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ADD_BUTTON_SIZE, RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/ThemeContext';
@@ -6,7 +7,7 @@ import type { Id } from '../../types/model';
 import { IconButton } from '../common';
 
 /** The round "+". */
-export function AddQuoteButton({ bookId }: { bookId?: Id }) {
+export const AddQuoteButton = memo(({ bookId }: { bookId?: Id }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function AddQuoteButton({ bookId }: { bookId?: Id }) {
       onPress={() => navigation.navigate('QuoteEditor', { bookId })}
     />
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
   button: {

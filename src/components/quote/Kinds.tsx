@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KIND_ICONS } from '../../constants/icons';
 import { QUOTE_KINDS, type QuoteKind } from '../../types/model';
@@ -12,7 +13,7 @@ export const kindOptions = (t: TFunction): Option<QuoteKind>[] =>
     tone: kind,
   }));
 
-export function KindBadge({ kind }: { kind: QuoteKind }) {
+export const KindBadge = memo(({ kind }: { kind: QuoteKind }) => {
   const { t } = useTranslation();
   return (
     <Badge
@@ -21,4 +22,4 @@ export function KindBadge({ kind }: { kind: QuoteKind }) {
       tone={kind}
     />
   );
-}
+});

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tag } from '../../types/model';
 import { Chip, Chips, Section } from '../common';
 
-export function TagChips({ tags }: { tags: readonly Tag[] }) {
+export const TagChips = memo(({ tags }: { tags: readonly Tag[] }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -20,4 +21,4 @@ export function TagChips({ tags }: { tags: readonly Tag[] }) {
       </Chips>
     </Section>
   );
-}
+});

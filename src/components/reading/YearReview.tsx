@@ -1,7 +1,7 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingYear } from '../../notebook/reading/years';
-import { Panel, Stepper } from '../common';
+import { Later, Panel, Stepper } from '../common';
 import { HeatMap } from './HeatMap';
 import { KindChart } from './KindChart';
 import { MostQuotedBooks, MostQuotedCharacters } from './MostQuoted';
@@ -29,7 +29,9 @@ export function YearReview({ years }: { years: ReadingYear[] }) {
         <Totals year={shown} />
         <HeatMap year={charted} />
       </Panel>
-      <Rankings year={charted} />
+      <Later>
+        <Rankings year={charted} />
+      </Later>
     </>
   );
 }

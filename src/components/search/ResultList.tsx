@@ -23,9 +23,6 @@ interface ResultListProps extends NothingFoundProps {
   onShowMore(answer: Answer, section: SectionName): void;
 }
 
-/** Every key redraws all the mounted rows, so few are kept beyond the screen. */
-const DRAW_DISTANCE = 150;
-
 export const ResultList = memo((props: ResultListProps) => {
   const { answer, selectedIds, onToggle, onShowMore, onChangeFilters } = props;
   const { query, notebook, found, items } = answer;
@@ -84,7 +81,6 @@ export const ResultList = memo((props: ResultListProps) => {
     <LongList
       ref={list}
       data={items}
-      drawDistance={DRAW_DISTANCE}
       keyExtractor={item => item.id}
       getItemType={item => item.type}
       renderItem={renderItem}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useNotebook } from '../../hooks/useNotebook';
 import type { Notebook } from '../../notebook/notebook';
@@ -53,7 +53,7 @@ export function useSearch(typed: string, filters: SearchFilters) {
   const { search } = useServices();
   const isShown = useIsFocused();
   const notebook = useNotebook(latest => (isShown ? latest : undefined));
-  const text = useDeferredValue(typed.trim());
+  const text = typed.trim();
   const query = useMemo(() => ({ ...filters, text }), [filters, text]);
   const [extended, setExtended] = useState<Omit<Asked, 'notebook'>>();
   const limits = extended?.query === query ? extended.limits : FIRST_LIMITS;

@@ -19,7 +19,12 @@ import type { Photo } from '../../types/files';
 import type { Book } from '../../types/model';
 import type { BackupLink, ShareLink } from '../../types/shareLink';
 import { createPace, stage } from '../../utils/pace';
-import { runInSlices, type Work, type WorkOptions } from '../../utils/work';
+import {
+  breathe,
+  runInSlices,
+  type Work,
+  type WorkOptions,
+} from '../../utils/work';
 import type { Core } from '../core';
 import { saveCoverFile } from '../covers/coverFiles';
 import { removeQuietly } from '../storage/fileParts';
@@ -165,13 +170,17 @@ export async function planRestore(
     linksGainingContent(before, after, context.now),
     { signal: options.signal },
   );
-  options.onProgress?.(1);
   const planned = { before, after };
+  await breathe();
+  const added = countArrivals(planned, false);
+  await breathe();
+  const updated = countArrivals(planned, true);
+  options.onProgress?.(1);
   return {
     ...planned,
     mode: source.mode,
-    added: countArrivals(planned, false),
-    updated: countArrivals(planned, true),
+    added,
+    updated,
     linksTakenDown:
       source.mode === 'replace' ? linksTakenDown(before, source.links) : [],
     linksGaining,
