@@ -33,3 +33,23 @@ test('every version of a table, and its groups, agree with a plain Map', () => {
     { seed: 1, numRuns: 60 },
   );
 });
+
+test('comparing in slices finds what comparing at once does', () => {
+  const rows = Array.from({ length: 3000 }, (_, at) => ({ id: `row-${at}` }));
+  const before = Table.of(rows.slice(0, 2000));
+  const after = before.with(
+    rows.slice(2000),
+    rows.slice(0, 500).map(({ id }) => id),
+  );
+  const atOnce: unknown[] = [];
+  const inSlices: unknown[] = [];
+  after.forEachDifference(before, (...pair) => atOnce.push(pair));
+  const steps = [
+    ...after.forEachDifferenceInSlices(before, (...pair) =>
+      inSlices.push(pair),
+    ),
+  ];
+  expect(steps.length).toBeGreaterThan(10);
+  expect(atOnce).toHaveLength(1500);
+  expect(inSlices).toEqual(atOnce);
+});
