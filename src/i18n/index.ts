@@ -39,6 +39,9 @@ export function i18nFor(language: Language): i18n {
       // Texts go to native views, never into HTML.
       interpolation: { escapeValue: false },
     });
+    // The built-in one makes and keeps a formatter for each set of a text's other values.
+    const numbers = new Intl.NumberFormat(language);
+    instance.services.formatter?.add('number', value => numbers.format(value));
   }
   return instance;
 }

@@ -100,7 +100,7 @@ export function ListScreen({ route }: ScreenProps<'List'>) {
               )}
             </AppText>
           }
-          renderItem={({ item }) => <ListedBook list={list} book={item} />}
+          renderItem={({ item }) => <ListedBook listId={listId} book={item} />}
         />
       )}
     </Screen>

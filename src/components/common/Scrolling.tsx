@@ -35,8 +35,14 @@ export function ScrollingForm({ children }: PropsWithChildren) {
 /** Without this, a list that is sorted or filtered anew follows its old first row. */
 const STAY_IN_PLACE = { disabled: true };
 
-/** How far beyond the screen rows are mounted. It grows as the reader scrolls, so that opening or filtering a list draws little else than what is seen. */
+/**
+ * How far beyond the screen rows are mounted. It grows as the reader scrolls,
+ * so that opening or filtering a list draws little more than what is seen.
+ */
 const DRAW_DISTANCE = { first: 30, step: 30, most: 240 };
+
+/** By default the first rows are mounted and measured two at a time. */
+const FEW_PASSES = { initialDrawBatchSize: 8 };
 
 /** Mounts only the rows near the screen. */
 export function LongList<Item>(
@@ -46,6 +52,7 @@ export function LongList<Item>(
   const [drawDistance, setDrawDistance] = useState(first);
   return (
     <FlashList
+      overrideProps={FEW_PASSES}
       drawDistance={drawDistance}
       onScroll={() => setDrawDistance(Math.min(drawDistance + step, most))}
       keyboardShouldPersistTaps="handled"

@@ -1,18 +1,20 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_BAR_TEXT_SCALE, SPACE } from '../../constants/theme';
 import {
+  CARD_POINTS,
   CARD_STYLES,
   layOutCards,
   type CardStyle,
 } from '../../notebook/cards/cards';
 import type { Book } from '../../types/model';
 import { excerpt } from '../../utils/excerpt';
-import { AppText, Glyph, TouchablePanel } from '../common';
+import { AppText, Glyph, Later, TouchablePanel } from '../common';
 import { CardPicture } from './CardPicture';
 
 const SAMPLE_LENGTH = 32;
+const SAMPLE_WIDTH = 40;
 
 interface StylePickerProps {
   text: string;
@@ -24,28 +26,25 @@ interface StylePickerProps {
 /** Each style in miniature, with the quote's first words. */
 export function StylePicker({ text, book, value, onChange }: StylePickerProps) {
   const { t } = useTranslation();
-  const samples = useMemo(() => {
-    const opening = {
-      text: excerpt(text.replace(/\s+/g, ' '), SAMPLE_LENGTH),
-      kind: 'phrase',
-    } as const;
-    return CARD_STYLES.map(style => layOutCards(opening, book, style)[0]!);
-  }, [text, book]);
   return (
     <View role="radiogroup" aria-label={t('image.style')} style={styles.group}>
-      {samples.map(card => {
-        const chosen = card.style === value;
-        const name = t(`image.styles.${card.style}`);
+      {CARD_STYLES.map(style => {
+        const chosen = style === value;
+        const name = t(`image.styles.${style}`);
         return (
           <TouchablePanel
-            key={card.style}
+            key={style}
             role="radio"
             label={name}
             aria-checked={chosen}
-            onPress={() => onChange(card.style)}
+            onPress={() => onChange(style)}
             style={styles.tile}
           >
-            <CardPicture card={card} book={book} width={40} />
+            <View style={styles.sample}>
+              <Later>
+                <Sample text={text} book={book} style={style} />
+              </Later>
+            </View>
             <AppText
               variant="label"
               tone={chosen ? 'link' : 'ink'}
@@ -65,7 +64,21 @@ export function StylePicker({ text, book, value, onChange }: StylePickerProps) {
   );
 }
 
+type SampleProps = Pick<StylePickerProps, 'text' | 'book'> & {
+  style: CardStyle;
+};
+
+const Sample = memo(({ text, book, style }: SampleProps) => {
+  const opening = excerpt(text.replace(/\s+/g, ' '), SAMPLE_LENGTH);
+  const [card] = layOutCards({ text: opening, kind: 'phrase' }, book, style);
+  return <CardPicture card={card!} book={book} width={SAMPLE_WIDTH} />;
+});
+
 const styles = StyleSheet.create({
+  sample: {
+    width: SAMPLE_WIDTH,
+    aspectRatio: CARD_POINTS.width / CARD_POINTS.height,
+  },
   group: { flexDirection: 'row', gap: SPACE.sm },
   tile: {
     flex: 1,

@@ -13,7 +13,7 @@ export function YearReview({ years }: { years: ReadingYear[] }) {
   const [chosen, setChosen] = useState<number>();
   const shown =
     years.find(({ year }) => year === chosen) ?? years[years.length - 1]!;
-  // The totals answer a tap at once, and the charts follow.
+  // What is in view answers a tap at once, and the rankings follow.
   const charted = useDeferredValue(shown);
   return (
     <>
@@ -27,7 +27,7 @@ export function YearReview({ years }: { years: ReadingYear[] }) {
           onChange={index => setChosen(years[index]?.year)}
         />
         <Totals year={shown} />
-        <HeatMap year={charted} />
+        <HeatMap year={shown} />
       </Panel>
       <Later>
         <Rankings year={charted} />
