@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BookBasics } from '../components/book/BookBasics';
 import { RatingField } from '../components/book/Stars';
+import { SuggestingField } from '../components/book/SuggestingField';
 import { useBookForm } from '../components/book/useBookForm';
 import {
   EditorScreen,
@@ -26,22 +27,14 @@ export function BookEditorScreen({ route }: ScreenProps<'BookEditor'>) {
     <EditorScreen title={t(book ? 'books.edit' : 'books.new')} onSave={save}>
       <BookBasics control={control} cover={cover} autoFocus={!book} />
       <Later>
-        <FormField
-          control={control}
-          name="seriesName"
-          label={t('books.fields.seriesName')}
-        />
+        <SuggestingField control={control} name="seriesName" />
         <FormField
           control={control}
           name="seriesNumber"
           label={t('books.fields.seriesNumber')}
           inputMode="decimal"
         />
-        <FormField
-          control={control}
-          name="genre"
-          label={t('books.fields.genre')}
-        />
+        <SuggestingField control={control} name="genre" />
         <RatingField rating={rating.value} onChange={rating.onChange} />
         <FormField
           control={control}
