@@ -1,9 +1,11 @@
 import type { Character, Id, Quote, QuoteKind } from '../types/model';
-import { idsOf, unique } from '../utils/arrays';
+import { idsOf, unique, uniqueBy } from '../utils/arrays';
+import { nameKey } from '../utils/fold';
 import type { Change, Rule } from './change';
 import { edited, existing } from './edit';
 import { checkedText, optionalText } from './fields';
-import type { Notebook } from './notebook';
+import { charactersOfBook } from './lookups';
+import type { Notebook, RuleContext } from './notebook';
 import { tagsForNames, tagsLeftUnused } from './tags';
 import { putInTrash } from './trash/entries';
 
@@ -17,6 +19,8 @@ export interface QuoteInput {
   comment?: string;
   tagNames?: readonly string[];
   characterIds?: readonly Id[];
+  /** Characters to add to the quote's book, unless it has them by now. */
+  newCharacterNames?: readonly string[];
 }
 
 export type QuoteMarks = Partial<
@@ -51,17 +55,40 @@ function placedIn(
   };
 }
 
+function charactersForNames(
+  notebook: Notebook,
+  { bookId, newCharacterNames = [] }: QuoteInput,
+  { now, newId }: RuleContext,
+): Character[] {
+  return uniqueBy(newCharacterNames, nameKey).map(
+    name =>
+      charactersOfBook(notebook, bookId).find(
+        known => nameKey(known.name) === nameKey(name),
+      ) ?? {
+        id: newId(),
+        name: checkedText('characterName', name),
+        role: 'other',
+        bookIds: bookId ? [bookId] : [],
+        createdAt: now,
+        updatedAt: now,
+      },
+  );
+}
+
 export const saveQuote: Rule<QuoteInput> = (notebook, input, context) => {
   const { id, kind, bookId, tagNames = [], characterIds = [] } = input;
   const { now } = context;
   const { tagIds, newTags } = tagsForNames(notebook, tagNames, context);
+  const place = placedIn(notebook, bookId, characterIds);
+  const named = charactersForNames(notebook, input, context);
   const fields = {
     text: checkedText('quoteText', input.text),
     kind,
     page: optionalText('page', input.page),
     comment: optionalText('comment', input.comment),
     tagIds,
-    ...placedIn(notebook, bookId, characterIds),
+    bookId: place.bookId,
+    characterIds: unique([...place.characterIds, ...idsOf(named)]),
   };
   const old = notebook.quotes.get(id);
   const quote = old
@@ -69,6 +96,9 @@ export const saveQuote: Rule<QuoteInput> = (notebook, input, context) => {
     : { id, ...fields, favorite: false, createdAt: now, updatedAt: now };
   return {
     quotes: { put: [quote] },
+    characters: {
+      put: named.filter(character => !notebook.characters.has(character.id)),
+    },
     tags: {
       put: newTags,
       remove: old && tagsLeftUnused(notebook, [old], [quote]),

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { useAddCharacter } from '../components/character/useAddCharacter';
+import { useAskIfSame } from '../components/character/useAskIfSame';
 import {
   ChipField,
   EditorScreen,
@@ -10,10 +10,13 @@ import {
   Labelled,
   Segments,
 } from '../components/common';
+import { useServices } from '../context/ServicesContext';
 import { useCheckedForm } from '../hooks/useCheckedForm';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
-import { useActions, useNotebook } from '../hooks/useNotebook';
+import { useNotebook } from '../hooks/useNotebook';
 import { useRun } from '../hooks/useRun';
+import { namesakeInSeries } from '../notebook/cast';
+import { combined } from '../notebook/characters';
 import { problemUnlessBlank } from '../notebook/fields';
 import { CHARACTER_ROLES } from '../types/model';
 import type { ScreenProps } from '../types/routes';
@@ -27,8 +30,8 @@ export function CharacterEditorScreen({
   const character = useNotebook(({ characters }) =>
     characters.get(characterId),
   );
-  const { saveCharacter } = useActions();
-  const addCharacter = useAddCharacter();
+  const { store, actions } = useServices();
+  const askIfSame = useAskIfSame();
   const run = useRun();
   const [id] = useState(() => characterId ?? uuid());
   const { form, control, submit } = useCheckedForm(
@@ -67,8 +70,14 @@ export function CharacterEditorScreen({
       otherNames: [...fields.otherNames, fields.typedName],
       bookIds: character?.bookIds ?? (bookId ? [bookId] : []),
     };
+    const namesake = character
+      ? undefined
+      : namesakeInSeries(store.get(), bookId, fields.name);
+    const isSame = namesake ? await askIfSame(namesake, bookId) : false;
+    const chosen = namesake && isSame ? combined(namesake, input) : input;
     if (
-      await (character ? run(() => saveCharacter(input)) : addCharacter(input))
+      isSame !== undefined &&
+      (await run(() => actions.saveCharacter(chosen)))
     ) {
       leave();
     }

@@ -11,6 +11,7 @@ export interface QuoteFields {
   tagNames: string[];
   typedTag: string;
   characterIds: Id[];
+  newCharacterNames: string[];
   typedCharacter: string;
 }
 

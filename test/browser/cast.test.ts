@@ -107,3 +107,24 @@ test('characters merge within a series, with Undo, and not across', async () => 
   await app.see('Undone');
   expect((await app.stored()).characters).toContainEqual(ana);
 });
+
+test('a character named before the book is chosen joins it, and a mistyped one is never made', async () => {
+  const app = await openApp({ books: [first] });
+  await app.tap('Add quote');
+  await app.fill('Quote', 'Call me Ishmael.');
+  await app.enter('Characters', 'Ishmale');
+  await app.enter('Characters', 'Ishmael');
+  await app.tap('Remove Ishmale', /^Book:/, 'Zenith', 'Save');
+  await app.see('Quote saved');
+  expect((await app.stored()).characters).toMatchObject([
+    { name: 'Ishmael', bookIds: [first.id] },
+  ]);
+});
+
+test('the Book Editor offers a series that exists', async () => {
+  const app = await openApp({ books: [first] });
+  await app.tap('Library', 'New book');
+  await app.fill('Series', 'sa');
+  await app.tap('Saga');
+  expect(await app.field('Series').inputValue()).toBe('Saga');
+});

@@ -26,6 +26,7 @@ const INPUTS = {
     kind: one(QUOTE_KINDS),
     bookId: one([id('books'), id('books'), undefined]),
     tagNames: some(TAGS),
+    newCharacterNames: one([[], [], some(NAMES)]),
     characterIds: [...ids('characters'), ...ids('characters')],
   }),
   saveCharacter: ({ oldOrNew, one, some, ids }) => ({

@@ -25,6 +25,10 @@ export function CharactersField({ onEnter }: { onEnter(): void }) {
     control,
     name: 'typedCharacter',
   });
+  const { field: newNames } = useController({
+    control,
+    name: 'newCharacterNames',
+  });
   const bookId = useWatch({ control, name: 'bookId' });
   const text = useDeferredValue(useWatch({ control, name: 'text' }));
   const cast = useNotebook(notebook => castOfBook(notebook, bookId));
@@ -52,9 +56,13 @@ export function CharactersField({ onEnter }: { onEnter(): void }) {
       value={typed.value}
       error={fieldState.error?.message}
       onChangeText={typed.onChange}
-      onSubmitEditing={onEnter}
-      chosen={chosen}
-      onRemove={id => ids.onChange(without(ids.value, id))}
+      onSubmitEditing={() => fieldState.error || onEnter()}
+      chosen={[...chosen, ...newNames.value.map(name => ({ id: name, name }))]}
+      onRemove={id =>
+        [ids, newNames].forEach(field =>
+          field.onChange(without(field.value, id)),
+        )
+      }
       suggestions={
         <>
           {suggested.map(character => {

@@ -18,6 +18,7 @@ export const quoteFields = (
   tagNames: notebook.tags.getMany(quote.tagIds ?? []).map(tag => tag.name),
   typedTag: '',
   characterIds: quote.characterIds ?? [],
+  newCharacterNames: [],
   typedCharacter: '',
 });
 

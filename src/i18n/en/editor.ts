@@ -1,4 +1,10 @@
 export const editor = {
+  namesakeHere: {
+    title: '{{name}} is already in this book',
+    message:
+      'If it is the same character, what you wrote is added to their page.',
+    link: 'It’s the same one',
+  },
   newTitle: 'New quote',
   editTitle: 'Edit quote',
   text: 'Quote',

@@ -1,4 +1,10 @@
 export const editor = {
+  namesakeHere: {
+    title: '{{name}} ya está en este libro',
+    message:
+      'Si es el mismo personaje, lo que escribiste se añade a su página.',
+    link: 'Es el mismo',
+  },
   newTitle: 'Nueva cita',
   editTitle: 'Editar cita',
   text: 'Cita',

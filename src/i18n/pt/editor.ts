@@ -1,4 +1,10 @@
 export const editor = {
+  namesakeHere: {
+    title: '{{name}} já está neste livro',
+    message:
+      'Se for o mesmo personagem, o que você escreveu vai para a página dele.',
+    link: 'É o mesmo',
+  },
   newTitle: 'Nova citação',
   editTitle: 'Editar citação',
   text: 'Citação',
