@@ -3,7 +3,10 @@ import type { SearchQuery, SearchResults } from '../notebook/search/query';
 import { createSearchIndex } from '../notebook/search/searchIndex';
 import type { Observable } from '../utils/observable';
 import { createQueue } from '../utils/queue';
-import { breathe, runInSlices, type Work } from '../utils/work';
+import { runInSlices, type Work } from '../utils/work';
+
+/** The screen paints first, and a burst of saves is indexed as one. */
+const UPKEEP_DELAY_MS = 250;
 
 /**
  * Answers cover every change saved before the call. They come at once, or in
@@ -25,7 +28,7 @@ export function createSearch(store: Observable<Notebook>): Search {
   const index = createSearchIndex();
   const enqueue = createQueue();
   let questionsWaiting = 0;
-  let isUpkeepWaiting = false;
+  let upkeepTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   function* upkeep(): Work<void> {
@@ -35,17 +38,17 @@ export function createSearch(store: Observable<Notebook>): Search {
     }
   }
 
-  function scheduleUpkeep() {
-    if (isUpkeepWaiting || isStopped) {
+  function scheduleUpkeep(delayMs = 0) {
+    if (isStopped) {
       return;
     }
-    isUpkeepWaiting = true;
-    // The screen paints first.
-    breathe().then(() =>
-      enqueue(() => {
-        isUpkeepWaiting = false;
-        return isStopped ? undefined : runInSlices(upkeep());
-      }),
+    upkeepTimer ??= setTimeout(
+      () =>
+        enqueue(() => {
+          upkeepTimer = undefined;
+          return isStopped ? undefined : runInSlices(upkeep());
+        }),
+      delayMs,
     );
   }
 
@@ -53,7 +56,9 @@ export function createSearch(store: Observable<Notebook>): Search {
     questionsWaiting++;
     return enqueue(async () => {
       try {
-        await runInSlices(index.catchUp(store.get()));
+        if (index.isBehind(store.get())) {
+          await runInSlices(index.catchUp(store.get()));
+        }
         return await runInSlices(question, { signal });
       } finally {
         questionsWaiting--;
@@ -64,7 +69,7 @@ export function createSearch(store: Observable<Notebook>): Search {
     });
   }
 
-  const unsubscribe = store.subscribe(scheduleUpkeep);
+  const unsubscribe = store.subscribe(() => scheduleUpkeep(UPKEEP_DELAY_MS));
   scheduleUpkeep();
 
   return {
@@ -73,6 +78,7 @@ export function createSearch(store: Observable<Notebook>): Search {
     settled: () => enqueue(() => runInSlices(upkeep())),
     stop() {
       isStopped = true;
+      clearTimeout(upkeepTimer);
       unsubscribe();
     },
   };

@@ -81,6 +81,28 @@ test.each([
   );
 });
 
+test('a filter, an edit or a search stopped halfway leaves the next key exact', () => {
+  const rows = generateNotebook({ quotes: 2000, seed: 4 });
+  const index = createSearchIndex();
+  let notebook = createNotebook(rows);
+  const expectExact = query => {
+    runAtOnce(index.catchUp(notebook));
+    expect(runAtOnce(index.find(query))).toEqual(naiveSearch(notebook)(query));
+  };
+
+  expectExact({ text: 'e', favorites: true });
+  const put = rows.quotes.map(quote => ({
+    ...quote,
+    favorite: !quote.favorite,
+  }));
+  notebook = applyChange(notebook, { quotes: { put } });
+  expectExact({ text: 'es', favorites: true });
+  expectExact({ text: 'est', kind: 'idea' });
+  expectExact({ text: 'est' });
+  expect(index.find({ text: 'este' }).next().done).toBe(false);
+  expectExact({ text: 'esta' });
+});
+
 test('a notebook of many blocks stays exact through edits of every size', () => {
   const { pick, below } = createChance(3);
   const rows = generateNotebook({ quotes: 2000, seed: 3 });

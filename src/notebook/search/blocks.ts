@@ -1,7 +1,6 @@
 import type { Id, Instant } from '../../types/model';
 import type { Work } from '../../utils/work';
 import { oldestFirst } from '../order';
-import { countLeading } from './countLeading';
 import type { FoldedText } from './grams';
 import { CHUNK_SIZE, MOST_PLACES } from './places';
 import { makeSieve, type Sieve } from './sieve';
@@ -27,6 +26,24 @@ export interface Block<T> {
 
 const minuteOf = (row: Findable) =>
   Math.floor(Date.parse(row.createdAt) / 60000);
+
+/** How many places of a sorted list come before a point, by binary search. */
+function countLeading(
+  length: number,
+  isBefore: (place: number) => boolean,
+): number {
+  let low = 0;
+  let high = length;
+  while (low < high) {
+    const middle = (low + high) >> 1; // eslint-disable-line no-bitwise
+    if (isBefore(middle)) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
 
 /** Entries kept newest first, in blocks, so that an edit disturbs only its own block. */
 export function createBlocks<T extends Findable>() {

@@ -10,7 +10,15 @@ const LAST_ONE = 0b11111_0;
 const LAST_TWO = 0b11111_11111_0;
 /** A gap, after two codes that no character has. */
 const START_OF_TEXT = 0b11111_11111_00000_0 | (GAP << 1);
-const GRAM_COUNT = 1 << 16;
+export const GRAM_COUNT = 1 << 16;
+// Runs of four are too many to keep apart, so they share a few hundred grams,
+// behind a code that no character has. They rule texts out and prove nothing.
+const FIRST_OF_FOURS = (GAP + 3) << 11;
+const GRAMS_OF_FOURS = 761;
+const FOURS = Array.from(
+  { length: GRAMS_OF_FOURS },
+  (_, at) => FIRST_OF_FOURS + at,
+);
 
 export interface FoldedText {
   text: string;
@@ -49,17 +57,20 @@ const only = (gram: number): Probe => ({ from: gram, to: gram });
 export function probesFor(text: string, most: number): Probe[] {
   const plain = plainOf(text);
   const probes = [];
-  for (
-    let at = Math.max(0, plain.length - 3);
-    at >= 0 && probes.length < most;
-    at--
-  ) {
+  const last = Math.max(0, plain.length - 3);
+  for (let at = last; at >= 0 && at > last - most; at--) {
     const gram = gramOf(plain.slice(at, at + 3));
-    probes.push(
-      at === 0
-        ? { from: gram, to: gram | STARTS_A_WORD }
-        : only(plain[at - 1] === ' ' ? gram | STARTS_A_WORD : gram),
-    );
+    if (at === 0) {
+      probes.push({ from: gram, to: gram | STARTS_A_WORD });
+    } else if (plain[at - 1] === ' ') {
+      probes.push(only(gram | STARTS_A_WORD));
+    } else {
+      probes.push(only(gram));
+      if (plain[at + 2] !== ' ') {
+        const four = gramOf(plain.slice(at - 1, at + 3));
+        probes.push(only(FIRST_OF_FOURS + (four % GRAMS_OF_FOURS)));
+      }
+    }
   }
   return probes;
 }
@@ -89,6 +100,7 @@ export function forEachGram(
       .flatMap(({ letters }) => contractionGrams(letters))
       .forEach(gram => add(grams, gram, 1 << place)),
   );
+  grams.push(...FOURS.filter(gram => scratch[gram]));
   for (let at = 0; at < grams.length; at++) {
     const gram = grams[at]!;
     visit(gram, scratch[gram]!);
@@ -117,10 +129,13 @@ function addGramsOfThree(grams: number[], text: string, holder: number) {
       }
       symbol = GAP;
     }
-    gram =
-      ((gram & LAST_TWO) << 5) |
-      (symbol << 1) |
-      (gram >> 11 === GAP ? STARTS_A_WORD : 0);
+    const four = ((gram >> 1) << 6) | (symbol << 1);
+    gram = four & 0xffff;
+    if (four >> 16 === GAP) {
+      gram |= STARTS_A_WORD;
+    } else if (symbol !== GAP) {
+      holders[FIRST_OF_FOURS + (four % GRAMS_OF_FOURS)]! |= holder;
+    }
     const known = holders[gram]!;
     if (known === 0) {
       grams.push(gram);

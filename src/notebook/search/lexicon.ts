@@ -10,6 +10,22 @@ const WORDS_PER_STEP = 1000;
 
 type Counts = Map<string, number>;
 
+/** The words of one length. Once counted they stand end to end, in a fifth of the memory. */
+interface Shelf {
+  counting: Counts;
+  /** A word is here again for each batch of texts that had it. */
+  letters: string;
+  uses: number[];
+}
+
+function pack(shelf: Shelf) {
+  if (shelf.counting.size > 0) {
+    shelf.letters += Array.from(shelf.counting.keys()).join('');
+    shelf.counting.forEach(uses => shelf.uses.push(uses));
+    shelf.counting.clear();
+  }
+}
+
 /** Two neighbours typed in the wrong order are one slip, though they are two edits. */
 const swapsOf = (word: string) =>
   Array.from(
@@ -43,7 +59,7 @@ export function createLexicon() {
   let counted: [string, number][] = [];
   const byLength = Array.from(
     { length: LONGEST_WORD + 1 },
-    (): Counts => new Map(),
+    (): Shelf => ({ counting: new Map(), letters: '', uses: [] }),
   );
 
   const countToken = (token: string) =>
@@ -51,7 +67,7 @@ export function createLexicon() {
 
   function countWords([token, uses]: [string, number]) {
     for (const word of writtenWords(token).map(foldWord)) {
-      const words = byLength[word.length];
+      const words = byLength[word.length]?.counting;
       words?.set(word, (words.get(word) ?? 0) + uses);
     }
   }
@@ -65,6 +81,9 @@ export function createLexicon() {
         .forEach(text => text.split(' ').forEach(countToken));
     } else if (counted.length > 0) {
       counted.splice(-TOKENS_PER_CHORE).forEach(countWords);
+      if (counted.length === 0) {
+        byLength.forEach(pack);
+      }
     } else {
       counted = Array.from(tokens);
       tokens.clear();
@@ -81,23 +100,25 @@ export function createLexicon() {
     }
     const most = typed.length > 4 ? 2 : 1;
     const slipsTo = slipCounter(typed, most);
-    const found = [];
-    let seen = 0;
-    for (const words of byLength.slice(
-      typed.length - most,
-      typed.length + most + 1,
-    )) {
-      for (const word of words.keys()) {
-        const slips = slipsTo(word);
-        if (slips <= most && word !== typed) {
-          found.push({ word, slips, uses: words.get(word)! });
+    const found: Counts = new Map();
+    const longest = Math.min(typed.length + most, LONGEST_WORD);
+    for (let length = typed.length - most; length <= longest; length++) {
+      const { letters, uses } = byLength[length]!;
+      for (let at = 0; at < uses.length; at++) {
+        const word = letters.slice(at * length, (at + 1) * length);
+        if (slipsTo(word) <= most && word !== typed) {
+          found.set(word, (found.get(word) ?? 0) + uses[at]!);
         }
-        if (++seen % WORDS_PER_STEP === 0) {
+        if (at % WORDS_PER_STEP === 0) {
           yield;
         }
       }
     }
-    return found
+    return Array.from(found, ([word, uses]) => ({
+      word,
+      uses,
+      slips: slipsTo(word),
+    }))
       .sort((a, b) => a.slips - b.slips || b.uses - a.uses)
       .map(({ word }) => word);
   }

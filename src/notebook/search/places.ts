@@ -12,10 +12,10 @@ const { clz32 } = Math;
 export const NO_PLACES: Places = [];
 const FULL_CHUNKS = Array.from({ length: 33 }, () => (1 << CHUNK_SIZE) - 1);
 
-export function countBits(bits: number): number {
-  const pairs = bits - ((bits >>> 1) & 0x55555555);
-  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
-  return ((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f) % 255;
+/** How many bits are set in each half of a chunk. */
+const BIT_COUNTS = new Uint8Array(1 << 14);
+for (let bits = 1; bits < BIT_COUNTS.length; bits++) {
+  BIT_COUNTS[bits] = BIT_COUNTS[bits >> 1]! + (bits & 1);
 }
 
 export function allPlaces(length: number): Places {
@@ -25,22 +25,13 @@ export function allPlaces(length: number): Places {
   return places;
 }
 
-export function countPlaces(places: Places): number {
-  let count = 0;
-  for (let chunk = 0; chunk < places.length; chunk++) {
-    const bits = places[chunk]!;
-    count += bits && countBits(bits);
-  }
-  return count;
-}
-
 export function except(places: Places, others: Places): Places {
   if (places === NO_PLACES || others === NO_PLACES) {
     return places;
   }
   const left = places.slice();
   let any = 0;
-  for (let chunk = 0; chunk < left.length; chunk++) {
+  for (let chunk = left.length; chunk-- > 0; ) {
     any |= left[chunk]! &= ~others[chunk]!;
   }
   return any ? left : NO_PLACES;
@@ -50,7 +41,11 @@ export function union(some: Places, others: Places): Places {
   if (some === NO_PLACES || others === NO_PLACES) {
     return some === NO_PLACES ? others : some;
   }
-  return some.map((bits, chunk) => bits | others[chunk]!);
+  const both = some.slice();
+  for (let chunk = both.length; chunk-- > 0; ) {
+    both[chunk]! |= others[chunk]!;
+  }
+  return both;
 }
 
 export function keep<T>(
@@ -63,11 +58,10 @@ export function keep<T>(
   }
   const kept = places.slice();
   let any = 0;
-  for (let chunk = 0; chunk < places.length; chunk++) {
-    const lastBit = chunk * CHUNK_SIZE + 31;
-    for (let left = places[chunk]!; left !== 0; left &= left - 1) {
+  for (let chunk = kept.length; chunk-- > 0; ) {
+    for (let left = kept[chunk]!; left; left &= left - 1) {
       const bit = left & -left;
-      if (passes(items[lastBit - clz32(bit)]!)) {
+      if (passes(items[chunk * CHUNK_SIZE + 31 - clz32(bit)]!)) {
         any = bit;
       } else {
         kept[chunk]! ^= bit;
@@ -77,18 +71,24 @@ export function keep<T>(
   return any ? kept : NO_PLACES;
 }
 
-/** Adds the rows at these places to the page, until it is full. */
+/** Adds the rows at these places to the page until it is full, and counts them all. */
 export function fillPage<T>(
   page: T[],
   limit: number,
   items: readonly { row: T }[],
   places: Places,
-): void {
+): number {
   let length = page.length;
-  for (let chunk = 0; chunk < places.length && length < limit; chunk++) {
-    const lastBit = chunk * CHUNK_SIZE + 31;
-    for (let left = places[chunk]!; left && length < limit; left &= left - 1) {
-      page[length++] = items[lastBit - clz32(left & -left)]!.row;
+  let count = 0;
+  for (let chunk = 0, end = places.length; chunk < end; chunk++) {
+    let left = places[chunk]!;
+    if (left) {
+      count += BIT_COUNTS[left & 0x3fff]! + BIT_COUNTS[left >> 14]!;
+      for (; length < limit && left; left &= left - 1) {
+        const place = chunk * CHUNK_SIZE + 31 - clz32(left & -left);
+        page[length++] = items[place]!.row;
+      }
     }
   }
+  return count;
 }

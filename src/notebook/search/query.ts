@@ -48,6 +48,15 @@ export const hasFilters = (filters: SearchFilters) =>
       filters.days,
   );
 
+/** The same for two queries whose filters are. */
+export const filtersKey = ({
+  kind,
+  tagId,
+  bookId,
+  favorites,
+  days,
+}: SearchFilters) => JSON.stringify([kind, tagId, bookId, favorites, days]);
+
 export const countResults = ({ quotes, books, characters }: SearchResults) =>
   quotes.total + books.total + characters.total;
 

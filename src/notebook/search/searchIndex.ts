@@ -2,7 +2,9 @@ import type { Book, Character, Quote } from '../../types/model';
 import type { Work } from '../../utils/work';
 import type { Notebook } from '../notebook';
 import { createLexicon } from './lexicon';
+import { matcherOf, type Left } from './matchers';
 import {
+  filtersKey,
   hasFilters,
   quoteFilter,
   RESULTS_PER_PAGE,
@@ -11,9 +13,13 @@ import {
 } from './query';
 import { respell } from './spelling';
 import { createTableIndex } from './tableIndex';
-import { needleOf } from './words';
+import { narrows, needleOf, type Needle } from './words';
 
-const nothing = () => ({ rows: [], total: 0 });
+/** What a search has left of each table, so that the next key starts from there. */
+interface Trail extends Record<keyof SearchResults, Left[]> {
+  needle?: Needle;
+  filters?: string;
+}
 
 /**
  * Answers for the notebook that it last caught up with. Its chores only make
@@ -35,23 +41,58 @@ export function createSearchIndex() {
   );
   const parts = [quotes, books, characters, lexicon];
   const partWithChores = () => parts.find(part => part.hasChores());
+  let indexed: Notebook | undefined;
+  let lastTrail: Trail | undefined;
+  let filtered: Pick<Trail, 'filters' | 'quotes'> | undefined;
+
+  function* trailFor(query: SearchQuery, needle: Needle): Work<Trail> {
+    const filters = hasFilters(query) ? filtersKey(query) : undefined;
+    if (
+      lastTrail?.needle &&
+      lastTrail.filters === filters &&
+      narrows(needle, lastTrail.needle)
+    ) {
+      return lastTrail;
+    }
+    if (!filtered || filtered.filters !== filters) {
+      const accepts = filters ? quoteFilter(query) : undefined;
+      filtered = { filters, quotes: yield* quotes.start(accepts) };
+    }
+    const onlyQuotes = filters || needle.phrase === '';
+    return {
+      filters,
+      quotes: filtered.quotes.slice(),
+      books: onlyQuotes ? [] : yield* books.start(),
+      characters: onlyQuotes ? [] : yield* characters.start(),
+    };
+  }
 
   function* find(query: SearchQuery): Work<SearchResults> {
     const { text = '', limit = RESULTS_PER_PAGE } = query;
     const needle = needleOf(text);
-    const accepts = hasFilters(query) ? quoteFilter(query) : undefined;
-    const onlyQuotes = accepts !== undefined || needle.phrase === '';
-    return {
-      quotes: yield* quotes.find({ needle, limit, accepts }),
-      books: onlyQuotes ? nothing() : yield* books.find({ needle, limit }),
-      characters: onlyQuotes
-        ? nothing()
-        : yield* characters.find({ needle, limit }),
+    const trail = yield* trailFor(query, needle);
+    const match = matcherOf(needle, trail.needle);
+    // A search that is stopped halfway leaves no trail.
+    lastTrail = undefined;
+    const results = {
+      quotes: yield* quotes.find(match, trail.quotes, limit),
+      books: yield* books.find(match, trail.books, limit),
+      characters: yield* characters.find(match, trail.characters, limit),
     };
+    trail.needle = needle;
+    lastTrail = trail;
+    return results;
   }
 
   return {
+    isBehind: (notebook: Notebook) => notebook !== indexed,
+
     *catchUp(notebook: Notebook): Work<void> {
+      if (notebook === indexed) {
+        return;
+      }
+      indexed = notebook;
+      lastTrail = filtered = undefined;
       yield* quotes.catchUp(notebook.quotes);
       yield* books.catchUp(notebook.books);
       yield* characters.catchUp(notebook.characters);

@@ -2,12 +2,14 @@ import { fold } from '../../utils/fold';
 import type { Work } from '../../utils/work';
 import { Table } from '../table';
 import { createBlocks, type Findable } from './blocks';
+import type { Left, Matcher } from './matchers';
+import { allPlaces, fillPage, keep, NO_PLACES } from './places';
 import type { Group } from './query';
-import { scan, type Scan, type Trail } from './scan';
 
 /** Folding makes a plain space of this one, so no search can match across it. */
 const BETWEEN_FIELDS = '\u00a0';
 const ROWS_PER_STEP = 50;
+const SIEVED_BLOCKS_PER_STEP = 16;
 
 type Fields = readonly (string | undefined)[];
 
@@ -24,7 +26,6 @@ export function createTableIndex<T extends Findable>(
 ) {
   const blocks = createBlocks<T>();
   let indexed = Table.of<T>();
-  let lastTrail: Trail | undefined;
 
   function isIndexedAlike(before: T, after: T) {
     const was = fieldsOf(before);
@@ -41,7 +42,6 @@ export function createTableIndex<T extends Findable>(
       blocks.entryOf(before).row = after;
       return;
     }
-    lastTrail = undefined;
     if (before) {
       blocks.remove(before);
     }
@@ -68,10 +68,41 @@ export function createTableIndex<T extends Findable>(
       }
     },
 
-    *find(wanted: Scan<T>): Work<Group<T>> {
-      const { group, trail } = yield* scan(blocks.all, wanted, lastTrail);
-      lastTrail = trail;
-      return group;
+    /** Where a new search starts: every row, or those that pass a filter. */
+    *start(accepts?: (row: T) => boolean): Work<Left[]> {
+      const left = [];
+      for (const { entries } of blocks.all) {
+        let places = allPlaces(entries.length);
+        if (accepts) {
+          places = keep(entries, places, ({ row }) => accepts(row));
+          yield;
+        }
+        left.push({ forPhrase: places, forWords: places });
+      }
+      return left;
+    },
+
+    /** The rows that hold the phrase, then those that hold its words apart. It narrows `left` as it goes. */
+    *find(match: Matcher, left: Left[], limit: number): Work<Group<T>> {
+      const together: T[] = [];
+      const apart: T[] = [];
+      let total = 0;
+      for (let at = 0; at < left.length; at++) {
+        const among = left[at]!;
+        if (among.forPhrase === NO_PLACES && among.forWords === NO_PLACES) {
+          continue;
+        }
+        const block = blocks.all[at]!;
+        const { entries } = block;
+        const found = match(block, among, together.length >= limit);
+        left[at] = found;
+        total += fillPage(together, limit, entries, found.together);
+        total += fillPage(apart, limit - together.length, entries, found.apart);
+        if (!block.sieve || (at + 1) % SIEVED_BLOCKS_PER_STEP === 0) {
+          yield;
+        }
+      }
+      return { rows: together.concat(apart).slice(0, limit), total };
     },
 
     textsOf: ({ rows }: Group<T>) => rows.map(row => fieldsOf(row).join(' ')),
