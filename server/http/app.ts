@@ -31,6 +31,8 @@ export async function createApp(
     logger: { level: settings.logLevel },
     // Those lines hold the address, and so the slug.
     logController: new LogController({ disableRequestLogging: true }),
+    // With no such lines, a request needs no logger of its own.
+    childLoggerFactory: logger => logger,
     trustProxy: settings.trustedProxies,
     http: { headersTimeout: 10_000, connectionsCheckingInterval: 1_000 },
     connectionTimeout: 60_000,

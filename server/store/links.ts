@@ -6,13 +6,11 @@ export const isLive = sql<boolean>`root is not null and (expires_at is null or e
 
 /** The revision that each link shows now, or undefined when it shows nothing. */
 export async function liveRevisions(db: Db, slugs: readonly string[]) {
-  const rows = await db
-    .selectFrom('shares')
-    .select(['slug', 'revision'])
-    .where('slug', '=', anyOf([...new Set(slugs)]))
-    .where(isLive)
-    .execute();
-  const revisions = new Map(rows.map(row => [row.slug, row.revision!]));
+  // Every page waits for this, and plain SQL is quicker to build.
+  const { rows } = await sql<{ slug: string; revision: string }>`
+    select slug, revision from shares
+    where slug = ${anyOf([...new Set(slugs)])} and ${isLive}`.execute(db);
+  const revisions = new Map(rows.map(row => [row.slug, row.revision]));
   return slugs.map(slug => revisions.get(slug));
 }
 

@@ -102,7 +102,7 @@ a:focus-visible {
 
 .title-page h1 {
   max-width: min(100%, 52rem);
-  font-size: clamp(2.125rem, 1.2rem + 4vw, 4rem);
+  font-size: min(clamp(2.125rem, 1.2rem + 4vw, 4rem), 12vw);
   font-weight: 500;
 }
 
@@ -134,7 +134,7 @@ a:focus-visible {
 
 .notice h1 {
   margin-top: 24px;
-  font-size: clamp(1.875rem, 1.2rem + 3vw, 2.75rem);
+  font-size: min(clamp(1.875rem, 1.2rem + 3vw, 2.75rem), 12vw);
   font-weight: 500;
 }
 
