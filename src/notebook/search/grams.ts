@@ -14,7 +14,7 @@ export const GRAM_COUNT = 1 << 16;
 // Runs of four are too many to keep apart, so they share a few hundred grams,
 // behind a code that no character has. They rule texts out and prove nothing.
 const FIRST_OF_FOURS = (GAP + 3) << 11;
-const GRAMS_OF_FOURS = 761;
+const GRAMS_OF_FOURS = 509;
 const FOURS = Array.from(
   { length: GRAMS_OF_FOURS },
   (_, at) => FIRST_OF_FOURS + at,
