@@ -11,13 +11,13 @@ const NARROWEST_TILE = 84;
 
 interface BookGridProps {
   books: readonly Book[];
-  /** What the books are filtered by. */
-  typed: string;
+  /** What the books are sorted and filtered by. */
+  arrangement: string;
   header?: ReactElement;
   empty: ReactElement;
 }
 
-export function BookGrid({ books, typed, header, empty }: BookGridProps) {
+export function BookGrid({ books, arrangement, header, empty }: BookGridProps) {
   const screen = useWindowDimensions();
   const [width, setWidth] = useState(screen.width);
   const room = width - SPACE.md;
@@ -33,7 +33,7 @@ export function BookGrid({ books, typed, header, empty }: BookGridProps) {
       }
     >
       <LongList
-        ref={useBackToTop<Book>(typed)}
+        ref={useBackToTop<Book>(arrangement)}
         data={books}
         numColumns={columns}
         keyExtractor={book => book.id}

@@ -97,8 +97,7 @@ export function BookShelf() {
         </Pinned>
       )}
       <BookGrid
-        key={order}
-        typed={typed}
+        arrangement={`${order} ${typed}`}
         books={books}
         empty={empty}
         header={looseQuotes > 0 && !typed ? withNoBook : undefined}
