@@ -39,7 +39,7 @@ test('comparing in slices finds what comparing at once does', () => {
   const before = Table.of(rows.slice(0, 2000));
   const after = before.with(
     rows.slice(2000),
-    rows.slice(0, 500).map(({ id }) => id),
+    rows.slice(0, 500).map(gone => gone.id),
   );
   const atOnce: unknown[] = [];
   const inSlices: unknown[] = [];
