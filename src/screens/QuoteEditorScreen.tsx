@@ -52,9 +52,9 @@ const Fields = memo(({ form, enterCharacter, isNew }: FieldsProps) => {
   return (
     <FormProvider {...form}>
       <WordsField autoFocus={isNew} />
+      <BookField />
+      <KindField />
       <Later>
-        <BookField />
-        <KindField />
         <FormField
           control={form.control}
           name="page"
