@@ -31,12 +31,6 @@ const properNouns = (text: string) =>
     .map(fold)
     .filter(word => !TITLES_AND_PARTICLES.has(word));
 
-/** The characters that a quote of this book may name. With no book, those that have none. */
-export const castOfBook = (notebook: Notebook, bookId: Id | undefined) =>
-  bookId
-    ? charactersOfBook(notebook, bookId)
-    : notebook.characters.all().filter(({ bookIds }) => bookIds.length === 0);
-
 /** Leading roles first, and by name within a role. */
 export const inCastOrder = (
   characters: readonly Character[],
@@ -51,7 +45,7 @@ export const filterCharacters = createTextFilter(namesOf);
 /** The book's own characters, then the rest of its series'. */
 const castAround = (notebook: Notebook, bookId: Id | undefined) =>
   unique([
-    ...castOfBook(notebook, bookId),
+    ...charactersOfBook(notebook, bookId),
     ...castOfSeries(notebook, notebook.books.get(bookId)?.seriesName),
   ]);
 

@@ -9,7 +9,9 @@ const NO_BOOK = '';
 const quotesByBook = createGrouping<Quote>(quote => [quote.bookId ?? NO_BOOK]);
 const quotesByTag = createGrouping<Quote>(quote => quote.tagIds);
 const quotesByCharacter = createGrouping<Quote>(quote => quote.characterIds);
-const charactersByBook = createGrouping<Character>(({ bookIds }) => bookIds);
+const charactersByBook = createGrouping<Character>(({ bookIds }) =>
+  bookIds.length > 0 ? bookIds : [NO_BOOK],
+);
 const tagsByName = createGrouping<Tag>(tag => [nameKey(tag.name)]);
 const booksBySeries = createGrouping<Book>(({ seriesName }) =>
   seriesName ? [nameKey(seriesName)] : [],
@@ -38,6 +40,7 @@ export const countQuotesWithTag = (notebook: Notebook, tagId: Id) =>
 export const quotesOfCharacter = (notebook: Notebook, characterId: Id) =>
   quotesByCharacter.rows(notebook.quotes, characterId);
 
+/** With no id, the characters that have no book. */
 export const charactersOfBook = (notebook: Notebook, bookId: Id | undefined) =>
   charactersByBook.rows(notebook.characters, bookId ?? NO_BOOK);
 

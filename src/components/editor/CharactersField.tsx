@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useSetting } from '../../context/SettingsContext';
 import { useNotebook } from '../../hooks/useNotebook';
 import {
-  castOfBook,
   charactersNamedIn,
   filterCharacters,
   inCastOrder,
 } from '../../notebook/cast';
+import { charactersOfBook } from '../../notebook/lookups';
 import type { QuoteFields } from '../../types/draft';
 import { unique, without } from '../../utils/arrays';
 import { fold } from '../../utils/fold';
@@ -31,7 +31,7 @@ export function CharactersField({ onEnter }: { onEnter(): void }) {
   });
   const bookId = useWatch({ control, name: 'bookId' });
   const text = useDeferredValue(useWatch({ control, name: 'text' }));
-  const cast = useNotebook(notebook => castOfBook(notebook, bookId));
+  const cast = useNotebook(notebook => charactersOfBook(notebook, bookId));
   const chosen = useNotebook(({ characters }) => characters.getMany(ids.value));
   const named = useMemo(() => charactersNamedIn(text, cast), [text, cast]);
 
