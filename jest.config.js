@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const esModulePackages = [
   '@exodus',
   '@noble',
@@ -35,6 +37,8 @@ const project = (displayName, options) => ({
 });
 
 module.exports = {
+  // Browser tests spend much of their time waiting, so two cores can run two.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120000,
   projects: [
     project('rules', {
