@@ -55,7 +55,7 @@ export function createTableIndex<T extends Findable>(
   return {
     *catchUp(table: Table<T>): Work<void> {
       const differences: { before?: T; after?: T }[] = [];
-      table.forEachDifference(indexed, (before, after) =>
+      yield* table.forEachDifferenceInSlices(indexed, (before, after) =>
         differences.push({ before, after }),
       );
       indexed = table;
