@@ -42,8 +42,9 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>) {
     [byPage, order],
   );
   const selection = useSelection();
+  const { stop } = selection;
   // An Undo can take selected quotes out of this book.
-  useEffect(selection.stop, [selection.stop, quotes]);
+  useEffect(() => stop(), [stop, quotes]);
   const openMenu = useBookMenu();
   if (bookId && !book) {
     return <Gone title={t('books.title')} />;
