@@ -9,7 +9,7 @@ import { charactersOfBook } from '../../notebook/lookups';
 import { byName } from '../../notebook/order';
 import type { Book } from '../../types/model';
 import { CharacterChips } from '../character/CharacterChips';
-import { Chip, Chips, Section, Stack } from '../common';
+import { Chip, ChipLine, Section, Stack } from '../common';
 import { AddToListSheet } from '../list/AddToListSheet';
 import { BookHeading } from './BookHeading';
 
@@ -37,7 +37,8 @@ export const BookSummary = memo(({ book }: { book: Book }) => {
         />
       </CharacterChips>
       <Section title={t('library.lists')}>
-        <Chips>
+        <ChipLine>
+          <Chip icon="plus" text={t('books.addToList')} onPress={addToList} />
           {byName(lists, language).map(({ id, name }) => (
             <Chip
               key={id}
@@ -46,8 +47,7 @@ export const BookSummary = memo(({ book }: { book: Book }) => {
               onPress={() => navigation.navigate('List', { listId: id })}
             />
           ))}
-          <Chip icon="plus" text={t('books.addToList')} onPress={addToList} />
-        </Chips>
+        </ChipLine>
       </Section>
     </Stack>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSetting } from '../../context/SettingsContext';
 import { inCastOrder } from '../../notebook/cast';
 import type { Character } from '../../types/model';
-import { Chip, Chips, Section } from '../common';
+import { Chip, ChipLine, Section } from '../common';
 
 export function CharacterChips({
   characters,
@@ -15,7 +15,8 @@ export function CharacterChips({
   const language = useSetting('language');
   return (
     <Section title={t('editor.characters')}>
-      <Chips>
+      <ChipLine>
+        {children}
         {inCastOrder(characters, language).map(({ id, name }) => (
           <Chip
             key={id}
@@ -26,8 +27,7 @@ export function CharacterChips({
             }
           />
         ))}
-        {children}
-      </Chips>
+      </ChipLine>
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/ThemeContext';
@@ -54,8 +54,25 @@ export function Chips(props: ViewProps) {
   return <View style={styles.chips} {...props} />;
 }
 
+/** Chips on one line, which scrolls from edge to edge of the screen. */
+export function ChipLine({ children }: ViewProps) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bleed}
+      contentContainerStyle={styles.line}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const useStyles = themedStyles(({ colors }) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  bleed: { marginHorizontal: -SPACE.md },
+  line: { gap: SPACE.sm, paddingHorizontal: SPACE.md },
   target: {
     justifyContent: 'center',
     maxWidth: '100%',
