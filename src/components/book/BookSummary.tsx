@@ -37,7 +37,7 @@ export const BookSummary = memo(({ book }: { book: Book }) => {
         />
       </CharacterChips>
       <Section title={t('library.lists')}>
-        <ChipLine>
+        <ChipLine inPaddedPage>
           <Chip icon="plus" text={t('books.addToList')} onPress={addToList} />
           {byName(lists, language).map(({ id, name }) => (
             <Chip

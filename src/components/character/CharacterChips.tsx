@@ -15,7 +15,7 @@ export function CharacterChips({
   const language = useSetting('language');
   return (
     <Section title={t('editor.characters')}>
-      <ChipLine>
+      <ChipLine inPaddedPage>
         {children}
         {inCastOrder(characters, language).map(({ id, name }) => (
           <Chip

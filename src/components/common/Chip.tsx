@@ -1,3 +1,4 @@
+import type { ComponentPropsWithRef } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { SPACE } from '../../constants/theme';
@@ -54,23 +55,28 @@ export function Chips(props: ViewProps) {
   return <View style={styles.chips} {...props} />;
 }
 
+interface ChipLineProps extends ComponentPropsWithRef<typeof ScrollView> {
+  inPaddedPage?: boolean;
+}
+
 /** Chips on one line, which scrolls from edge to edge of the screen. */
-export function ChipLine({ children }: ViewProps) {
+export function ChipLine({ inPaddedPage, ...props }: ChipLineProps) {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.bleed}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, inPaddedPage && styles.bleed]}
       contentContainerStyle={styles.line}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  scroller: { flexGrow: 0, flexShrink: 0 },
   bleed: { marginHorizontal: -SPACE.md },
   line: { gap: SPACE.sm, paddingHorizontal: SPACE.md },
   target: {

@@ -1,11 +1,10 @@
 import { memo, useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/theme';
+import type { ScrollView } from 'react-native';
 import { useNotebook } from '../../hooks/useNotebook';
 import type { SearchFilters } from '../../notebook/search/query';
 import { excerpt } from '../../utils/excerpt';
-import { Chip } from '../common';
+import { Chip, ChipLine } from '../common';
 import { useActiveFilters } from './useActiveFilters';
 import { usePickFilter } from './usePickFilter';
 
@@ -34,14 +33,7 @@ export const FilterChips = memo(({ filters, onChange }: FilterChipsProps) => {
   }
 
   return (
-    <ScrollView
-      ref={line}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.line}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipLine ref={line}>
       {active.map(({ name, icon, text }) => (
         <Chip
           key={name}
@@ -62,11 +54,6 @@ export const FilterChips = memo(({ filters, onChange }: FilterChipsProps) => {
           onPress={() => turnOn(name)}
         />
       ))}
-    </ScrollView>
+    </ChipLine>
   );
-});
-
-const styles = StyleSheet.create({
-  line: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.md },
 });
