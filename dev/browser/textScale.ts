@@ -24,12 +24,19 @@ const scaled = new WeakSet<HTMLElement>();
 /** Enlarges the text now showing, as a phone's text size setting would. */
 export function scaleText(scale: number) {
   Dimensions.get('window').fontScale = scale;
-  for (const element of document.querySelectorAll<HTMLElement>(
-    '#phone [dir=auto]',
+  const texts = document.querySelectorAll<HTMLElement>(
+    '#phone :is([dir=auto], span)',
+  );
+  // All are measured before any grows, since nested text inherits its size.
+  const sizes = [...texts].map(element => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, fontSize, lineHeight };
+  });
+  for (const { element, fontSize, lineHeight } of sizes.filter(
+    size => !scaled.has(size.element.closest('[dir=auto]')!),
   )) {
     const factor = Math.min(scale, largestScale(element));
-    if (factor > 1 && !scaled.has(element)) {
-      const { fontSize, lineHeight } = getComputedStyle(element);
+    if (factor > 1) {
       element.style.fontSize = `calc(${fontSize} * ${factor})`;
       element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
       scaled.add(element);
