@@ -9,15 +9,17 @@ const DOUBLE_TAP_MS = 350;
 const lastTap = createObservable<{ x: number; y: number } | undefined>(
   undefined,
 );
-let lifting: ReturnType<typeof setTimeout> | undefined;
 
 export function guardSpot({
   nativeEvent: { pageX, pageY },
 }: GestureResponderEvent) {
-  clearTimeout(lifting);
-  lifting = setTimeout(() => lastTap.set(undefined), DOUBLE_TAP_MS);
   // A keyboard or a screen reader presses at no spot.
-  lastTap.set(pageX ? { x: pageX, y: pageY } : undefined);
+  const tap = pageX ? { x: pageX, y: pageY } : undefined;
+  lastTap.set(tap);
+  setTimeout(
+    () => lastTap.get() === tap && lastTap.set(undefined),
+    DOUBLE_TAP_MS,
+  );
 }
 
 /**
