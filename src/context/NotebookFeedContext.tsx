@@ -1,8 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import {
   createContext,
   useCallback,
   useContext,
+  useLayoutEffect,
+  useState,
   type PropsWithChildren,
 } from 'react';
 import type { Store } from '../services/store';
@@ -17,16 +19,34 @@ export function useNotebookFeed() {
   return useContext(FeedContext) ?? store.subscribe;
 }
 
-/** A covered screen hears of a change only after the one in front has painted it. */
+/** A covered screen hears of a change after the one in front has painted it, or as it comes to the front. */
 export function ScreenFeedProvider({ children }: PropsWithChildren) {
   const { store } = useServices();
   const navigation = useNavigation();
+  const focused = useIsFocused();
+  const [waiting] = useState(() => new Set<() => void>());
+  const tell = useCallback(
+    (listener: () => void) => waiting.delete(listener) && listener(),
+    [waiting],
+  );
+
+  useLayoutEffect(() => {
+    if (focused) {
+      waiting.forEach(tell);
+    }
+  }, [focused, waiting, tell]);
+
   const subscribe = useCallback(
     (listener: () => void) =>
-      store.subscribe(() =>
-        navigation.isFocused() ? listener() : painted().then(listener),
-      ),
-    [store, navigation],
+      store.subscribe(() => {
+        if (navigation.isFocused()) {
+          listener();
+        } else {
+          waiting.add(listener);
+          painted().then(() => tell(listener));
+        }
+      }),
+    [store, navigation, waiting, tell],
   );
   return <FeedContext value={subscribe}>{children}</FeedContext>;
 }
