@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { namingLinks } from '../components/backup/wording';
 import type { ShareLink } from '../types/shareLink';
 import { usePrompts } from './usePrompts';
 
@@ -10,10 +11,7 @@ export function useConfirmLinkGains() {
     links.length === 0 ||
     confirm({
       title: t('common.linkGains.title', { count: links.length }),
-      message: t('common.linkGains.message', {
-        count: links.length,
-        names: links.map(link => link.recipientLabel).join(', '),
-      }),
+      message: t('common.linkGains.message', namingLinks(links)),
       confirmLabel: t('common.linkGains.confirm'),
     });
 }
