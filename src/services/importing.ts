@@ -15,8 +15,6 @@ import type { Core } from './core';
 import { rangesOf, type ReadableFile } from './storage/fileParts';
 import { ruleContext } from './store';
 
-export type Importer = ReturnType<typeof createImporter>;
-
 const WRITES_MONTH_FIRST = /^en(?:-US|-PH)?$/;
 
 async function readBytes(file: ReadableFile, options: WorkOptions) {

@@ -6,7 +6,8 @@ import {
 } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
+interface FormFieldProps<Values extends FieldValues>
+  extends Omit<TextFieldProps, 'onChangeText'> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
 }
@@ -14,7 +15,6 @@ interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
 export function FormField<Values extends FieldValues>({
   control,
   name,
-  onChangeText,
   ...props
 }: FormFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name });
@@ -23,10 +23,7 @@ export function FormField<Values extends FieldValues>({
       ref={field.ref}
       value={field.value}
       error={fieldState.error?.message}
-      onChangeText={text => {
-        field.onChange(text);
-        onChangeText?.(text);
-      }}
+      onChangeText={field.onChange}
       {...props}
     />
   );
